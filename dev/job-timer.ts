@@ -1,0 +1,16 @@
+import { minutesToMilliseconds } from 'date-fns';
+
+import { JOBS } from '@/functions/src/create-functions';
+import type { ServerDependencies } from '@/functions/src/dependencies';
+
+/** Runs each job now and then at its interval, because the emulator never fires a schedule. */
+export function startJobTimer(dependencies: ServerDependencies): void {
+  for (const job of JOBS) {
+    const runJob = (): Promise<void> =>
+      job
+        .run(dependencies, dependencies.now())
+        .catch((error: unknown) => console.error(`Job ${job.name} failed:`, error));
+    void runJob();
+    setInterval(runJob, minutesToMilliseconds(job.intervalMinutes));
+  }
+}
