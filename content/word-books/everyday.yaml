@@ -35,7 +35,7 @@ units:
   - title: 计划旅行
     headwords: [travel, trip, holiday, go on holiday, travel agency, visa, abroad, passport, destination, itinerary, in advance, guidebook, budget, pack, luggage, high season, suitcase, backpack, insurance, brochure, overseas, adapter, look forward to, set off]
   - title: 坐火车
-    headwords: [train, railway, platform, high-speed train, ticket office, one-way ticket, timetable, journey, depart, round trip, first class, ID card, arrive, delay, carriage, waiting room, leave for, change trains, conductor, announce, rack, dining car, sleeper, see off]
+    headwords: [train, railway, platform, high-speed train, ticket office, one-way ticket, timetable, journey, depart, round trip, first class, ID card, arrive, delay, carriage, waiting room, leave for, change trains, schedule, announce, rack, dining car, sleeper, see off]
   - title: 机场与登机
     headwords: [airport, flight, airline, check in, boarding pass, window seat, terminal, departure, gate, aisle seat, hand luggage, overweight, baggage, counter, security, security check, take out, power bank, weigh, liquid, international, duty-free, direct flight, connecting flight]
   - title: 飞行与入境
@@ -45,11 +45,11 @@ units:
   - title: 观光游览
     headwords: [sightseeing, tour, museum, tour guide, information desk, opening hours, palace, temple, castle, entrance fee, audio guide, look around, scenery, famous, ancient, landmark, take a photo, selfie, camera, postcard, local, cable car, night market, souvenir]
   - title: 天气与户外
-    headwords: [weather, sunny, rainy, weather forecast, freezing, chilly, windy, temperature, umbrella, raincoat, just in case, clear up, storm, beach, hike, sunscreen, sunglasses, swimsuit, picnic, tent, sunset, go for a walk, campsite, sleeping bag]
+    headwords: [weather, sunny, rainy, weather forecast, freezing, chilly, windy, foggy, umbrella, raincoat, just in case, clear up, storm, beach, hike, sunscreen, sunglasses, swimsuit, picnic, tent, sunset, go for a walk, campsite, sleeping bag]
   - title: 看病与买药
     headwords: [doctor, hospital, sick, see a doctor, what's the matter, catch a cold, fever, cough, headache, sore throat, runny nose, allergic, stomachache, dizzy, medicine, throw up, lie down, pharmacy, pill, dentist, rest, prescription, painkiller, get well soon]
   - title: 遇到麻烦
-    headwords: [emergency, police, ambulance, watch out, ask for help, get lost, accident, danger, thief, lost and found, police station, pickpocket, steal, lose, missing, embassy, first aid, emergency exit, broken, safe, calm, out of order, by mistake, right away]
+    headwords: [emergency, police, ambulance, watch out, ask for help, get lost, accident, danger, thief, lost and found, police station, pickpocket, steal, rescue, missing, embassy, first aid, emergency exit, broken, safe, calm, out of order, by mistake, right away]
   - title: 手机、银行与快递
     headwords: [phone, message, battery, phone number, call back, hang up, signal, app, download, video call, charger, SIM card, bank, account, parcel, password, ATM, exchange rate, stamp, delivery, online, post office, courier, sign for]
   - title: 休闲与做客
