@@ -121,7 +121,7 @@ function readDictionaryFile(source: Source, file: string): DictionaryRow[] {
   const columns = header.map(matchColumn);
   const quoteErrorIndexes = new Set(table.errors.map((error) => error.row));
   return table.data.flatMap((rawCells, index) => {
-    const cells = rawCells.map((cell) => cell.trim());
+    const cells = rawCells.map((cell) => cell.replace(/\s+/g, ' ').trim());
     const location = `row ${index + 1}`;
     if (index <= headerIndex || !cells.some(Boolean) || isRepeatedHeader(cells)) return [];
 

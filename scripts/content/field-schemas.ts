@@ -5,15 +5,18 @@ import { z } from 'zod';
 
 const NULL_LITERALS = ['', 'null', '~'];
 const MAX_URL_LENGTH = 1000;
+/** Soft hyphens, zero-width spaces and direction marks, which copied text carries. */
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
-    .normalize('NFC')
+    .overwrite((text) => text.normalize('NFC').replace(INVISIBLE_CHARACTERS, ''))
     .trim()
     .min(1, { error: 'is required', abort: true })
     .max(maxLength, `must have at most ${maxLength} characters`)
-    .regex(/^[^\ufffd]*$/, 'contains U+FFFD, which an earlier encoding error left; retype it');
+    .regex(/^[^\ufffd]*$/, 'contains U+FFFD, which an earlier encoding error left; retype it')
+    .regex(/^[\P{Cc}\t\n]*$/u, 'contains a control character; retype it');
 }
 
 export const labelSchema = createTextSchema(200);
@@ -68,8 +71,9 @@ export const httpsUrlSchema = z
 /** Straightens apostrophes and collapses whitespace, since a word's id derives from this text. */
 export const headwordSchema = createTextSchema(100)
   .overwrite((text) => text.normalize('NFKC').replace(/[‘’]/g, "'").replace(/\s+/g, ' '))
-  .regex(/^[^|\p{Script=Han}]*$/u, {
-    error: ({ input }) => `must be English without "|", received "${input}"`,
+  .regex(/^[\p{Script=Latin}\d .,'&/()!?:+–-]*$/u, {
+    error: ({ input }) =>
+      `must have only Latin letters, digits and punctuation, received ${JSON.stringify(input)}`,
   });
 
 const TYPE_NAMES: Record<string, string> = {

@@ -1,7 +1,12 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 
+import { MANIFEST_PATH } from '@/domain/content/manifest';
+
 const EMULATOR_PROJECT_ID = 'demo-oriole';
+const CONNECTION_TIMEOUT_SEC = 20;
 
 export interface TargetProject {
   projectId: string;
@@ -32,14 +37,27 @@ export function describeProject({ projectId, emulatorHost }: TargetProject): str
   return `project ${projectId} (${emulatorHost ? `emulator at ${emulatorHost}` : 'Cloud Firestore'})`;
 }
 
+/** The client retries an unreachable server for minutes, so the first read has a timeout. */
+async function checkConnection(firestore: Firestore, target: TargetProject): Promise<void> {
+  const snapshot = await Promise.race([
+    firestore.doc(MANIFEST_PATH).get(),
+    setTimeout(CONNECTION_TIMEOUT_SEC * 1000, null, { ref: false }),
+  ]);
+  if (snapshot === null) {
+    throw new Error(`No response from ${describeProject(target)} in ${CONNECTION_TIMEOUT_SEC} s.`);
+  }
+}
+
 export async function withFirestore<T>(
-  { projectId, emulatorHost }: TargetProject,
+  target: TargetProject,
   callback: (firestore: Firestore) => Promise<T>,
 ): Promise<T> {
   // Otherwise the Google client probes for a metadata server, which an emulator does not need.
-  if (emulatorHost) process.env.METADATA_SERVER_DETECTION = 'none';
-  const app = initializeApp({ projectId });
-  const result = await callback(getFirestore(app));
+  if (target.emulatorHost) process.env.METADATA_SERVER_DETECTION = 'none';
+  const app = initializeApp({ projectId: target.projectId });
+  const firestore = getFirestore(app);
+  await checkConnection(firestore, target);
+  const result = await callback(firestore);
   await deleteApp(app);
   return result;
 }

@@ -11,24 +11,32 @@ import { readYamlItems, type SourceItem } from './yaml-items';
 const MAX_BOOK_WORD_COUNT = 20_000;
 const BOOK_ID_PATTERN = /^[\p{L}\p{N}][\p{L}\p{N} ._-]{0,99}$/u;
 
-const bookSourceSchema = z.strictObject({
-  title: labelSchema,
-  level: labelSchema,
-  premium: flagSchema,
-  units: z
-    .array(z.strictObject({ title: labelSchema, headwords: z.array(headwordSchema).min(1) }))
-    .min(1),
-});
+interface BookSource extends Pick<WordBook, 'title' | 'level' | 'premium'> {
+  units: { title: string; headwords: string[] }[];
+}
 
 export interface WordBookContent {
   book: Omit<WordBook, 'publishedAt'>;
   wordList: WordList;
 }
 
-function createWordBook(
-  { name, fields, reportError }: SourceItem<z.infer<typeof bookSourceSchema>>,
-  knownHeadwords: Set<string>,
-): WordBookContent {
+function createBookSchema(knownHeadwords: Set<string>): z.ZodType<BookSource> {
+  const knownHeadwordSchema = headwordSchema.refine((headword) => knownHeadwords.has(headword), {
+    error: ({ input }) => `"${input}" has no valid dictionary entry (case matters)`,
+  });
+  const unitSchema = z.strictObject({
+    title: labelSchema,
+    headwords: z.array(knownHeadwordSchema).min(1),
+  });
+  return z.strictObject({
+    title: labelSchema,
+    level: labelSchema,
+    premium: flagSchema,
+    units: z.array(unitSchema).min(1),
+  });
+}
+
+function createWordBook({ name, fields, reportError }: SourceItem<BookSource>): WordBookContent {
   const { units, ...bookFields } = fields;
   const unitTitlesByHeadword = new Map<string, string>();
   for (const [unitIndex, unit] of units.entries()) {
@@ -37,8 +45,6 @@ function createWordBook(
       const firstUnitTitle = unitTitlesByHeadword.get(headword);
       if (firstUnitTitle) {
         reportError(fieldPath, `"${headword}" is already in unit "${firstUnitTitle}"`);
-      } else if (!knownHeadwords.has(headword)) {
-        reportError(fieldPath, `"${headword}" has no valid dictionary entry (case matters)`);
       }
       unitTitlesByHeadword.set(headword, firstUnitTitle ?? unit.title);
     }
@@ -60,7 +66,5 @@ function createWordBook(
 }
 
 export function readWordBooks(source: Source, knownHeadwords: Set<string>): WordBookContent[] {
-  return readYamlItems(source, 'word-books', bookSourceSchema).map((item) =>
-    createWordBook(item, knownHeadwords),
-  );
+  return readYamlItems(source, 'word-books', createBookSchema(knownHeadwords)).map(createWordBook);
 }
