@@ -1,12 +1,11 @@
 import {
   chargeSession,
-  countIncludedSessions,
   extendMembership,
   grantPurchase,
   refundSession,
   revokePurchase,
 } from './membership';
-import { EMPTY_WALLET, type Wallet } from './wallet';
+import { countIncludedSessions, EMPTY_WALLET, type Wallet } from './wallet';
 
 const parseDate = (date: string) => Date.parse(`2027-${date}T00:00Z`);
 const MONTH = { orderId: 'month', product: 'member_month' } as const;

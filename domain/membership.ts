@@ -1,23 +1,20 @@
+// Server only: @date-fns/tz does not run on Hermes. The app's wallet rules are in wallet.ts.
 import { tz } from '@date-fns/tz';
 import { addMonths } from 'date-fns';
-import { z } from 'zod';
 
 import { PRODUCTS, type Product } from './store';
-import type { MembershipPeriod, Wallet } from './wallet';
-
-export const SESSIONS_PER_PERIOD = 4;
+import {
+  findPeriod,
+  type MembershipPeriod,
+  type SessionCharge,
+  SESSIONS_PER_PERIOD,
+  type Wallet,
+} from './wallet';
 
 export interface Purchase {
   orderId: string;
   product: Product;
 }
-
-/** What paid for a session. `periodIndex` counts within the periods that `orderId` bought. */
-export const sessionChargeSchema = z.discriminatedUnion('source', [
-  z.object({ source: z.literal('credit') }),
-  z.object({ source: z.literal('membership'), orderId: z.string(), periodIndex: z.int() }),
-]);
-export type SessionCharge = z.infer<typeof sessionChargeSchema>;
 
 function addUtcMonths(instant: number, monthCount: number): number {
   return addMonths(instant, monthCount, { in: tz('UTC') }).getTime();
@@ -25,10 +22,6 @@ function addUtcMonths(instant: number, monthCount: number): number {
 
 function getExtensionStart(memberUntil: number | null, now: number): number {
   return Math.max(now, memberUntil ?? now);
-}
-
-function findPeriod(wallet: Wallet, instant: number): MembershipPeriod | undefined {
-  return wallet.periods.find(({ startAt, endAt }) => startAt <= instant && instant < endAt);
 }
 
 function listOrderPeriods(wallet: Wallet, orderId: string): MembershipPeriod[] {
@@ -50,12 +43,6 @@ export function extendMembership(
   now: number,
 ): number {
   return addUtcMonths(getExtensionStart(memberUntil, now), PRODUCTS[product].monthCount);
-}
-
-/** Returns the included sessions left in the period that contains `instant`; 0 outside any. */
-export function countIncludedSessions(wallet: Wallet, instant: number): number {
-  const period = findPeriod(wallet, instant);
-  return period ? SESSIONS_PER_PERIOD - period.usedSessionCount : 0;
 }
 
 export function grantPurchase(wallet: Wallet, { orderId, product }: Purchase, now: number): Wallet {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+export const SESSIONS_PER_PERIOD = 4;
+
 /** One purchased month of membership. `endAt` is exclusive. */
 export const membershipPeriodSchema = z.object({
   orderId: z.string(),
@@ -17,9 +19,30 @@ export const walletSchema = z.object({
 });
 export type Wallet = z.infer<typeof walletSchema>;
 
+/** What paid for a session. `periodIndex` counts within the periods that `orderId` bought. */
+export const sessionChargeSchema = z.discriminatedUnion('source', [
+  z.object({ source: z.literal('credit') }),
+  z.object({ source: z.literal('membership'), orderId: z.string(), periodIndex: z.int() }),
+]);
+export type SessionCharge = z.infer<typeof sessionChargeSchema>;
+
 export const EMPTY_WALLET: Wallet = { credits: 0, memberUntil: null, periods: [] };
 
 /** The membership check of the app and the functions. `firestore.rules` has its twin. */
 export function isMember(wallet: Pick<Wallet, 'memberUntil'>, now: number): boolean {
   return wallet.memberUntil !== null && wallet.memberUntil > now;
+}
+
+export function isLocked(item: { premium: boolean }, wallet: Wallet, now: number): boolean {
+  return item.premium && !isMember(wallet, now);
+}
+
+export function findPeriod(wallet: Wallet, instant: number): MembershipPeriod | undefined {
+  return wallet.periods.find(({ startAt, endAt }) => startAt <= instant && instant < endAt);
+}
+
+/** Returns the included sessions left in the period that contains `instant`; 0 outside any. */
+export function countIncludedSessions(wallet: Wallet, instant: number): number {
+  const period = findPeriod(wallet, instant);
+  return period ? SESSIONS_PER_PERIOD - period.usedSessionCount : 0;
 }

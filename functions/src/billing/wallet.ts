@@ -6,9 +6,8 @@ import {
   type Purchase,
   refundSession,
   revokePurchase,
-  type SessionCharge,
 } from '@/domain/membership';
-import { EMPTY_WALLET, type Wallet, walletSchema } from '@/domain/wallet';
+import { EMPTY_WALLET, type SessionCharge, type Wallet, walletSchema } from '@/domain/wallet';
 
 /** The only way to change a wallet. Each method queues a write in the caller's transaction. */
 export interface WalletEditor {
