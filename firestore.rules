@@ -233,6 +233,95 @@ service cloud.firestore {
       allow read: if isOwner(resource.data.userId);
     }
 
+    // Tutoring
+
+    match /tutors/{uid} {
+      allow read: if isSignedIn();
+    }
+
+    match /tutorSlots/{id} {
+      allow read: if isSignedIn();
+    }
+
+    function getSession(sessionId) {
+      return get(/databases/$(database)/documents/sessions/$(sessionId)).data;
+    }
+
+    function isParticipant(session) {
+      return isSignedIn() && request.auth.uid in session.participantIds;
+    }
+
+    match /sessions/{id} {
+      allow read: if isParticipant(resource.data);
+    }
+
+    match /sessions/{sessionId}/messages/{id} {
+      // The twin of getJoinWindow in domain/session.ts.
+      function isOpen(session) {
+        let elapsedMs = request.time.toMillis() - session.startAt;
+        return session.status in ['booked', 'live']
+          && elapsedMs >= -5 * 60 * 1000
+          && elapsedMs < 30 * 60 * 1000;
+      }
+
+      function isMessage(message) {
+        return hasExactKeys(message, ['senderId', 'body', 'sentAt'])
+          && isOwner(message.senderId)
+          && isText(message.body, 500)
+          && message.body.trim() != ''
+          && message.sentAt == request.time;
+      }
+
+      allow read: if isParticipant(getSession(sessionId));
+      allow create: if isMessage(request.resource.data)
+        && isParticipant(getSession(sessionId))
+        && isOpen(getSession(sessionId))
+        && hasProfile();
+    }
+
+    match /feedback/{sessionId} {
+      function isWordAt(words, index) {
+        return index >= words.size() || (isText(words[index], 40) && words[index] != '');
+      }
+
+      // Rules have no loops, so each of the 10 entries is checked by its index.
+      function isWordList(words) {
+        return words is list && words.size() <= 10
+          && isWordAt(words, 0) && isWordAt(words, 1) && isWordAt(words, 2) && isWordAt(words, 3)
+          && isWordAt(words, 4) && isWordAt(words, 5) && isWordAt(words, 6) && isWordAt(words, 7)
+          && isWordAt(words, 8) && isWordAt(words, 9);
+      }
+
+      // The twin of feedbackSchema in domain/feedback.ts.
+      function isFeedback(feedback) {
+        return hasExactKeys(feedback, [
+            'fluency', 'pronunciation', 'vocabulary', 'comment', 'practiceWords', 'learnerId',
+            'tutorId', 'createdAt'
+          ])
+          && isIntBetween(feedback.fluency, 1, 5)
+          && isIntBetween(feedback.pronunciation, 1, 5)
+          && isIntBetween(feedback.vocabulary, 1, 5)
+          && isText(feedback.comment, 1000)
+          && isWordList(feedback.practiceWords)
+          && feedback.createdAt is int;
+      }
+
+      function matchesCompletedSession(feedback, session) {
+        return session.status == 'completed'
+          && session.learnerId != null
+          && feedback.learnerId == session.learnerId
+          && feedback.tutorId == session.tutorId;
+      }
+
+      // A get asks the session, so that a participant can watch feedback that is not yet written.
+      allow get: if isParticipant(getSession(sessionId));
+      allow list: if isOwner(resource.data.learnerId) || isOwner(resource.data.tutorId);
+      allow create, update: if isOwner(request.resource.data.tutorId)
+        && isFeedback(request.resource.data)
+        && matchesCompletedSession(request.resource.data, getSession(sessionId))
+        && hasProfile();
+    }
+
     // Content
 
     match /{catalog}/{id} {

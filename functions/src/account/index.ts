@@ -1,9 +1,16 @@
-import type { FunctionMap } from '../callable';
+import { createCallable, type FunctionMap } from '../callable';
 import type { ServerDependencies } from '../dependencies';
 import type { Job } from '../job';
+import { deleteAccount, finishAccountDeletions } from './delete-account';
 
-export const ACCOUNT_JOBS: Job[] = [];
+import { deleteAccountContract } from '@/domain/callables/account';
 
-export function createAccountFunctions(_dependencies: ServerDependencies): FunctionMap {
-  return {};
+export const ACCOUNT_JOBS: Job[] = [
+  { name: 'finishAccountDeletions', intervalMinutes: 5, run: finishAccountDeletions },
+];
+
+export function createAccountFunctions(dependencies: ServerDependencies): FunctionMap {
+  return createCallable(dependencies, deleteAccountContract, (_request, caller) =>
+    deleteAccount(dependencies, caller.uid),
+  );
 }

@@ -26,6 +26,10 @@ export function createWallet(firestore: Firestore, transaction: Transaction, uid
   transaction.set(getWalletReference(firestore, uid), EMPTY_WALLET);
 }
 
+export function deleteWallet(firestore: Firestore, transaction: Transaction, uid: string): void {
+  transaction.delete(getWalletReference(firestore, uid));
+}
+
 /**
  * Reads the wallet of `uid`, so call it before the first write of `transaction`.
  * Returns null for a deleted account, whose wallet must not be created again.
