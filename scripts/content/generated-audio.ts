@@ -6,17 +6,24 @@ import { z } from 'zod';
 import type { ListeningSource } from './exercise-schemas';
 import { hashContent } from './ids';
 
-/** The synthesizer's speed at each listening level, as a percentage of the voice's own. */
-const RATE_PERCENT_BY_LEVEL = [60, 65, 70, 78];
-/** The silence after each line, at each listening level. */
-const PAUSE_SEC_BY_LEVEL = [0.9, 0.8, 0.6, 0.5];
-const VOICES = { female: 'clb', male: 'bdl' };
+/** The speaking rate, and the silence after each line, at listening levels 1 to 4. */
+const PACE_BY_LEVEL = [
+  { wordsPerMinute: 105, pauseSec: 0.9 },
+  { wordsPerMinute: 114, pauseSec: 0.8 },
+  { wordsPerMinute: 118, pauseSec: 0.6 },
+  { wordsPerMinute: 132, pauseSec: 0.5 },
+];
+
+/** The RHVoice voices, each with its speaking rate when `ratePercent` is 100. */
+const VOICES = {
+  female: { name: 'clb', wordsPerMinute: 165 },
+  male: { name: 'bdl', wordsPerMinute: 189 },
+};
 
 /** Everything that determines a generated recording. */
 export interface SpeechScript {
-  ratePercent: number;
   pauseSec: number;
-  lines: { voice: string; text: string }[];
+  lines: { voice: string; ratePercent: number; text: string }[];
 }
 
 /** `audio/<name>.json`, which describes `audio/<name>.m4a`. */
@@ -33,18 +40,17 @@ export function hasOwnRecording({ audioFile, audioUrl }: ListeningSource): boole
 
 /** `female` and `male` name their voices. Other speakers alternate, in order of appearance. */
 export function createSpeechScript({ level, transcript }: ListeningSource): SpeechScript {
-  const ratePercent = RATE_PERCENT_BY_LEVEL[level - 1];
-  const pauseSec = PAUSE_SEC_BY_LEVEL[level - 1];
-  if (ratePercent === undefined || pauseSec === undefined) {
-    throw new RangeError(`level must be from 1 to 4, received ${level}`);
-  }
+  const pace = PACE_BY_LEVEL[level - 1];
+  if (!pace) throw new RangeError(`level must be from 1 to 4, received ${level}`);
+
   const speakers = [...new Set(transcript.map((line) => line.speaker))];
-  const getVoice = (speaker: string): string => {
-    if (speaker === 'female' || speaker === 'male') return VOICES[speaker];
-    return speakers.indexOf(speaker) % 2 === 0 ? VOICES.female : VOICES.male;
-  };
-  const lines = transcript.map(({ speaker, en }) => ({ voice: getVoice(speaker), text: en }));
-  return { ratePercent, pauseSec, lines };
+  const lines = transcript.map(({ speaker, en }) => {
+    const alternatingGender = speakers.indexOf(speaker) % 2 === 0 ? 'female' : 'male';
+    const voice = VOICES[speaker === 'female' || speaker === 'male' ? speaker : alternatingGender];
+    const ratePercent = Math.round((pace.wordsPerMinute / voice.wordsPerMinute) * 100);
+    return { voice: voice.name, ratePercent, text: en };
+  });
+  return { pauseSec: pace.pauseSec, lines };
 }
 
 export function hashSpeechScript(script: SpeechScript): string {

@@ -39,11 +39,11 @@ function getDurationSec(segments: Buffer[]): number {
   return Math.round((byteCount / BYTES_PER_SAMPLE / SAMPLE_RATE_HZ) * 100) / 100;
 }
 
-function synthesizeLine(line: SpeechScript['lines'][number], ratePercent: number): Buffer {
+function synthesizeLine({ voice, ratePercent, text }: SpeechScript['lines'][number]): Buffer {
   const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'oriole-speech-'));
   const wavePath = path.join(temporaryDirectory, 'line.wav');
   try {
-    runProgram('RHVoice-test', ['-p', line.voice, '-r', `${ratePercent}`, '-o', wavePath], line.text);
+    runProgram('RHVoice-test', ['-p', voice, '-r', `${ratePercent}`, '-o', wavePath], text);
     return runFfmpeg(['-i', wavePath, ...PCM_FORMAT, 'pipe:1']);
   } finally {
     rmSync(temporaryDirectory, { recursive: true });
@@ -55,7 +55,7 @@ export function synthesizeRecording(script: SpeechScript, audioPath: string): Ti
   const segments = [createSilence(LEAD_IN_SEC)];
   const lines = script.lines.map((line) => {
     const startSec = getDurationSec(segments);
-    segments.push(synthesizeLine(line, script.ratePercent));
+    segments.push(synthesizeLine(line));
     const endSec = getDurationSec(segments);
     segments.push(createSilence(script.pauseSec));
     return { startSec, endSec };
