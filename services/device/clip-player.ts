@@ -1,0 +1,58 @@
+import { createAudioPlayer } from 'expo-audio';
+
+import { AppError } from '@/domain/app-error';
+
+import { enterPlaybackMode } from './audio-mode';
+
+/** Plays one short recording at a time, from start to end. */
+export interface ClipPlayer {
+  /**
+   * Replaces any current clip, and resolves when `uri` has played or been stopped.
+   * Rejects with reason `audio-failed` when it does not load.
+   */
+  play(uri: string): Promise<void>;
+  stop(): void;
+}
+
+const LOAD_TIMEOUT_MS = 4000;
+
+function playUntilAborted(uri: string, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const player = createAudioPlayer({ uri });
+    const loadTimer = setTimeout(() => {
+      reject(new AppError('audio-failed'));
+      finishPlayback();
+    }, LOAD_TIMEOUT_MS);
+    const subscription = player.addListener('playbackStatusUpdate', (status) => {
+      if (status.isLoaded) clearTimeout(loadTimer);
+      if (status.didJustFinish) finishPlayback();
+    });
+
+    function finishPlayback(): void {
+      signal.removeEventListener('abort', finishPlayback);
+      clearTimeout(loadTimer);
+      subscription.remove();
+      player.pause();
+      player.remove();
+      resolve();
+    }
+
+    signal.addEventListener('abort', finishPlayback);
+    player.play();
+  });
+}
+
+export function createClipPlayer(): ClipPlayer {
+  let controller = new AbortController();
+
+  return {
+    async play(uri) {
+      controller.abort();
+      controller = new AbortController();
+      const { signal } = controller;
+      await enterPlaybackMode();
+      if (!signal.aborted) await playUntilAborted(uri, signal);
+    },
+    stop: () => controller.abort(),
+  };
+}

@@ -1,0 +1,27 @@
+import { type FirebaseOptions, initializeApp } from 'firebase/app';
+import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
+import { type Firestore, getFirestore } from 'firebase/firestore';
+import { type Functions, getFunctions } from 'firebase/functions';
+
+export interface FirebaseClients {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+  /** The URL of the HTTP functions, without a trailing slash. */
+  functionsUrl: string;
+}
+
+export function createFirebaseClients(
+  options: FirebaseOptions,
+  persistence: Persistence,
+  appName?: string,
+): FirebaseClients {
+  const app = initializeApp(options, appName);
+  const functions = getFunctions(app);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions,
+    functionsUrl: `https://${functions.region}-${options.projectId}.cloudfunctions.net`,
+  };
+}

@@ -1,0 +1,166 @@
+import { createStore } from 'zustand';
+
+import type { AppError } from '@/domain/app-error';
+import type { Grade } from '@/domain/review';
+
+import type { Account } from '../account';
+import { getToday } from '../clock';
+import { toAppError } from '../firebase/requests';
+import { answerWord, undoAnswer } from './answer-service';
+import { createCheckIn } from './check-in-service';
+import { starWords, unstarWord } from './starred-word-service';
+import { loadDailyQueue, QUEUE_PAGE_SIZE, type QueuePage } from './study-queue-service';
+import { listWordCards, type WordCard } from './word-cards';
+
+/** A second tap within this time is a bounce, not an answer to the next card. */
+const DOUBLE_TAP_MS = 250;
+
+export interface RoundState {
+  /** The current card first. Empty while loading and after the round has ended. */
+  cards: WordCard[];
+  answeredCount: number;
+  totalCount: number;
+  isRevealed: boolean;
+  /** The current card has been graded while covered, and is shown before moving on. */
+  isAnswered: boolean;
+  /** The card that undo returns to. */
+  lastAnsweredCard: WordCard | null;
+  /** The local date on which the queue was found empty. */
+  endedOn: string | null;
+  error: AppError | null;
+}
+
+/** One pass through the daily queue, or through `wordIds` when they are given. */
+export class StudyRound {
+  readonly state = createStore<RoundState>(() => ({
+    cards: [],
+    answeredCount: 0,
+    totalCount: 0,
+    isRevealed: false,
+    isAnswered: false,
+    lastAnsweredCard: null,
+    endedOn: null,
+    error: null,
+  }));
+  private readonly startedAt: number;
+  private lastTapAt = 0;
+  private latestLoadId = 0;
+
+  constructor(
+    private readonly account: Account,
+    private readonly wordIds?: string[],
+  ) {
+    this.startedAt = account.clock.now();
+  }
+
+  /** Replaces the cards with what remains of the round. */
+  async loadCards(): Promise<void> {
+    const loadId = ++this.latestLoadId;
+    this.state.setState({ cards: [], endedOn: null, error: null });
+    await this.reportFailure(async () => {
+      const { cards, totalCount } = await this.loadPage();
+      if (loadId !== this.latestLoadId) return;
+      this.state.setState(({ answeredCount }) => ({
+        cards,
+        totalCount: answeredCount + totalCount,
+        isRevealed: false,
+        isAnswered: false,
+        endedOn: cards.length === 0 ? getToday(this.account.clock) : null,
+      }));
+    });
+  }
+
+  revealCard(): void {
+    this.state.setState({ isRevealed: true });
+  }
+
+  /** Moves on at once; the database write follows. */
+  answerCard(grade: Grade): void {
+    const { cards, isRevealed, isAnswered } = this.state.getState();
+    const [card] = cards;
+    if (!card || isAnswered || !this.acceptTap()) return;
+
+    void this.reportFailure(() => answerWord(this.account, card.word.id, grade));
+    this.state.setState(({ answeredCount }) => ({
+      answeredCount: answeredCount + 1,
+      lastAnsweredCard: card,
+    }));
+    const isCovered = card.progress !== null && !isRevealed;
+    if (isCovered && grade !== 'know') this.state.setState({ isRevealed: true, isAnswered: true });
+    else this.showNextCard();
+  }
+
+  /** Leaves a card that was shown after its answer. */
+  continueRound(): void {
+    if (this.state.getState().isAnswered && this.acceptTap()) this.showNextCard();
+  }
+
+  undoLastAnswer(): void {
+    const { cards, isAnswered, answeredCount, lastAnsweredCard } = this.state.getState();
+    if (!lastAnsweredCard) return;
+
+    this.latestLoadId += 1;
+    void this.reportFailure(() => undoAnswer(this.account, lastAnsweredCard));
+    this.state.setState({
+      cards: isAnswered ? cards : [lastAnsweredCard, ...cards],
+      answeredCount: answeredCount - 1,
+      isRevealed: true,
+      isAnswered: false,
+      lastAnsweredCard: null,
+      endedOn: null,
+    });
+  }
+
+  toggleStar(): void {
+    const [card, ...laterCards] = this.state.getState().cards;
+    if (!card) return;
+
+    const star = card.star ? null : { starredAt: this.account.clock.now(), sentence: null };
+    this.state.setState({ cards: [{ ...card, star }, ...laterCards] });
+    void this.reportFailure(() =>
+      star ? starWords(this.account, [card.word.id]) : unstarWord(this.account, card.word.id),
+    );
+  }
+
+  /** Returns false, and loads the new day's queue, if the date changed after the round ended. */
+  async checkIn(): Promise<boolean> {
+    const today = getToday(this.account.clock);
+    if (this.state.getState().endedOn !== today) {
+      await this.loadCards();
+      return false;
+    }
+    await createCheckIn(this.account, today);
+    return true;
+  }
+
+  private async loadPage(): Promise<QueuePage> {
+    if (!this.wordIds) return loadDailyQueue(this.account, this.startedAt);
+    const remainingIds = this.wordIds.slice(this.state.getState().answeredCount);
+    const cards = await listWordCards(
+      this.account.database,
+      remainingIds.slice(0, QUEUE_PAGE_SIZE),
+    );
+    return { cards, totalCount: remainingIds.length };
+  }
+
+  private showNextCard(): void {
+    const cards = this.state.getState().cards.slice(1);
+    if (cards.length === 0) void this.loadCards();
+    else this.state.setState({ cards, isRevealed: false, isAnswered: false });
+  }
+
+  private acceptTap(): boolean {
+    const now = this.account.clock.now();
+    if (Math.abs(now - this.lastTapAt) < DOUBLE_TAP_MS) return false;
+    this.lastTapAt = now;
+    return true;
+  }
+
+  private async reportFailure(task: () => Promise<void>): Promise<void> {
+    try {
+      await task();
+    } catch (error) {
+      this.state.setState({ error: toAppError(error) });
+    }
+  }
+}

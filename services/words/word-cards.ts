@@ -1,0 +1,60 @@
+import type { Word } from '@/domain/content/word';
+import type { UserRecord, WordProgress } from '@/domain/user-collections';
+
+import type { SqlParameters, SqlReader } from '../database/database';
+
+/** A dictionary entry with what the learner has done with it. */
+export interface WordCard {
+  word: Word;
+  /** Null for a word that has never been answered. */
+  progress: WordProgress | null;
+  star: UserRecord<'starredWords'> | null;
+  /** Marked "I know this already". */
+  isKnown: boolean;
+}
+
+interface WordCardRow {
+  word: string;
+  progress: string | null;
+  star: string | null;
+  isKnown: number;
+}
+
+/** Returns the SQL condition that the word with id `idColumn` has a live row in `table`. */
+export function matchRecord(
+  table: 'wordProgress' | 'knownWords' | 'starredWords',
+  idColumn: string,
+): string {
+  return `EXISTS (SELECT 1 FROM ${table} AS record WHERE record.id = ${idColumn} AND record.isDeleted = 0)`;
+}
+
+/** Loads cards. `fromClause` is the SQL after `FROM`, and must include the `words` table. */
+export async function selectWordCards(
+  reader: SqlReader,
+  fromClause: string,
+  parameters: SqlParameters,
+): Promise<WordCard[]> {
+  const rows = await reader.getAll<WordCardRow>(
+    `SELECT words.data AS word,
+       (SELECT data FROM wordProgress AS p WHERE p.id = words.id AND p.isDeleted = 0) AS progress,
+       (SELECT data FROM starredWords AS s WHERE s.id = words.id AND s.isDeleted = 0) AS star,
+       ${matchRecord('knownWords', 'words.id')} AS isKnown
+     FROM ${fromClause}`,
+    parameters,
+  );
+  return rows.map((row) => ({
+    word: JSON.parse(row.word),
+    progress: row.progress === null ? null : JSON.parse(row.progress),
+    star: row.star === null ? null : JSON.parse(row.star),
+    isKnown: row.isKnown === 1,
+  }));
+}
+
+/** Returns the cards in the order of `wordIds`, skipping any id without a dictionary entry. */
+export function listWordCards(reader: SqlReader, wordIds: string[]): Promise<WordCard[]> {
+  return selectWordCards(
+    reader,
+    'json_each(?) AS ids JOIN words ON words.id = ids.value ORDER BY ids.key',
+    [JSON.stringify(wordIds)],
+  );
+}
