@@ -1,0 +1,74 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '@/constants/theme';
+
+import { useRefreshControl } from './use-refresh-control';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Stays above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  /** Set to false when a child scrolls by itself, as a `List` does. */
+  isScrollable?: boolean;
+  onRefresh?(): Promise<unknown>;
+  onTouchStart?(): void;
+  children: ReactNode;
+}
+
+const BACKGROUND = [colors.backgroundTop, colors.backgroundBottom] as const;
+
+/** The frame of every screen: background, safe areas, gutters and keyboard avoidance. */
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  onRefresh,
+  onTouchStart,
+  children,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const refreshControl = useRefreshControl(onRefresh);
+  const safeArea = {
+    paddingTop: insets.top + spacing.md,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+  };
+
+  return (
+    <LinearGradient colors={BACKGROUND} style={[styles.fill, safeArea]} onTouchStart={onTouchStart}>
+      {/* Android draws edge to edge and no longer resizes the window, so both platforms pad. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {header && <View style={styles.header}>{header}</View>}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[
+              styles.content,
+              styles.scrollContent,
+              !footer && styles.contentEnd,
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, styles.fill]}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  scrollContent: { flexGrow: 1 },
+  contentEnd: { paddingBottom: spacing.xxl },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+});

@@ -1,0 +1,79 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, spacing } from '@/constants/theme';
+import { useOverlays } from '@/contexts/overlay-context';
+
+import { FadeIn } from './animations';
+import { AppText } from './app-text';
+import { IconButton } from './icon-button';
+import { Column, Row } from './layout';
+import { OverlayHost } from './overlay-host';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open for as long as it is rendered. */
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { registerSheet } = useOverlays();
+  useEffect(() => registerSheet(), [registerSheet]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          onPress={onClose}
+          style={[styles.backdrop, { minHeight: insets.top + spacing.xl }]}
+        />
+        <FadeIn style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
+          <Row style={styles.gutters}>
+            <AppText role="heading" variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.gutters, styles.content]}
+          >
+            {children}
+          </ScrollView>
+          {footer && <Column style={styles.gutters}>{footer}</Column>}
+        </FadeIn>
+      </KeyboardAvoidingView>
+      <OverlayHost isInSheet />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  backdrop: { flexGrow: 1 },
+  sheet: {
+    flexShrink: 1,
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.sheet,
+  },
+  title: { flex: 1 },
+  gutters: { paddingHorizontal: spacing.gutter },
+  content: { gap: spacing.md },
+});

@@ -1,0 +1,71 @@
+export const auth = {
+  tagline: 'A little every day, until you speak',
+  phone: 'Phone',
+  email: 'E-mail',
+  fields: { phone: 'Mobile number', email: 'E-mail address' },
+  callingCode: 'Country or region',
+  invalidPhone: 'Enter a valid mobile number.',
+  invalidEmail: 'Enter a valid e-mail address.',
+  requestCode: 'Send code',
+  newAccountHint: 'Your first sign-in creates your account',
+  codeTitle: 'Enter your code',
+  codeSentTo: 'We sent a 6-digit code to',
+  code: 'Code',
+  signIn: 'Sign in',
+  resend: 'Send a new code',
+  resendIn: 'Send a new code in {{count}} s',
+  preparingTitle: 'Getting your words ready',
+  preparingHint: 'One download, then you can study offline.',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutSynced: 'All your progress is synced. Sign in again to carry on.',
+  signOutUnsynced:
+    "{{count}} changes haven't synced yet. They stay on this phone and sync when you next sign in.",
+  signOutUnsynced_one:
+    "1 change hasn't synced yet. It stays on this phone and syncs when you next sign in.",
+  regions: {
+    '+86': 'Mainland China',
+    '+852': 'Hong Kong',
+    '+853': 'Macao',
+    '+886': 'Taiwan',
+    '+1': 'United States / Canada',
+    '+44': 'United Kingdom',
+    '+61': 'Australia',
+    '+64': 'New Zealand',
+    '+65': 'Singapore',
+  },
+  otherRegionHint: 'Somewhere else? Type your full number, starting with +.',
+};
+
+export const authErrors = {
+  'invalid-contact': 'Enter a valid mobile number or e-mail address.',
+  'delivery-failed': "We couldn't send the code. Please try again shortly.",
+  'code-expired': 'That code has expired. Ask for a new one.',
+  'code-wrong': "That code isn't right. Tries left: {{remainingAttemptCount}}.",
+  'contact-locked': 'Too many wrong codes. Try again in {{retryAfterMinutes}} min.',
+  'resend-too-soon': 'Wait {{retryAfterSec}} s before asking for another code.',
+  'too-many-requests': 'Too many codes requested. Please try again later.',
+};
+
+export const onboarding = {
+  progress: 'Step {{step}} of {{total}}',
+  profile: { title: 'Nice to meet you', hint: 'We pick material to match your stage' },
+  goal: { title: "What's your goal?", hint: 'You can change it later in your plan' },
+  book: { title: 'Choose a word book', hint: 'Switch any time and keep what you learned' },
+  quota: { title: 'New words a day', hint: 'Reviews are planned for you' },
+  name: 'Your name',
+  nameTooLong: 'A name can have up to {{max}} characters.',
+  stageHints: {
+    primary: 'The basics and the entrance exam',
+    junior_secondary: 'Classwork and the zhongkao',
+    adult: 'Senior high, university or work',
+  },
+  goalHints: {
+    exam: 'Words, listening, reading and writing',
+    daily: 'Speak up at home and abroad',
+    workplace: 'Meetings, e-mail and projects',
+  },
+  recommended: 'For you',
+  lockedBook: 'This book is for members. You can switch to it once you join.',
+  start: 'Start learning',
+};

@@ -1,0 +1,23 @@
+export const settings = {
+  studySection: 'Study',
+  appSection: 'General',
+  quota: 'Daily new words',
+  quotaValue: '{{count}} a day',
+  quotaPending: '{{today}} today, {{tomorrow}} from tomorrow',
+  quotaStartsTomorrow: 'The new number starts tomorrow',
+  book: 'Word book',
+  accent: 'Pronunciation',
+  autoPronounce: 'Say words aloud',
+  autoPronounceHint: 'As each card appears',
+  language: 'Language',
+  systemLanguage: 'Same as the phone',
+  sync: {
+    title: 'Sync',
+    syncing: 'Syncing…',
+    synced: 'Synced · {{time}}',
+    pending: '{{count}} changes waiting to sync',
+    pending_one: '1 change waiting to sync',
+    rejected: "{{count}} changes weren't accepted and stay on this phone. Tap to retry",
+    rejected_one: "1 change wasn't accepted and stays on this phone. Tap to retry",
+  },
+};

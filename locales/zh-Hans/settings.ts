@@ -1,0 +1,21 @@
+export const settings = {
+  studySection: '学习',
+  appSection: '通用',
+  quota: '每日新词',
+  quotaValue: '每天 {{count}} 个',
+  quotaPending: '今天 {{today}} 个，明天起 {{tomorrow}} 个',
+  quotaStartsTomorrow: '新的数量从明天开始生效',
+  book: '当前词书',
+  accent: '发音',
+  autoPronounce: '自动发音',
+  autoPronounceHint: '单词出现时自动朗读',
+  language: '语言',
+  systemLanguage: '跟随系统',
+  sync: {
+    title: '同步',
+    syncing: '正在同步…',
+    synced: '已同步 · {{time}}',
+    pending: '{{count}} 条记录等待同步',
+    rejected: '{{count}} 条记录未被服务器接受，仍保存在本机。点按重试',
+  },
+};
