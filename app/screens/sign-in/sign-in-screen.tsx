@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { Chip } from '@/components/chip';
+import { Column, Row, Spacer } from '@/components/layout';
+import { Logo } from '@/components/logo';
+import { Screen } from '@/components/screen';
+import { SegmentedControl } from '@/components/segmented-control';
+import { colors, spacing } from '@/constants/theme';
+import { useSettingsStore } from '@/contexts/settings-context';
+import { useContactForm } from '@/hooks/use-contact-form';
+import { useLanguage } from '@/hooks/use-language';
+import { useCodeRequest } from '@/hooks/use-sign-in';
+import { getErrorMessage } from '@/locales/error-message';
+import { LANGUAGE_NAMES } from '@/locales/i18n';
+
+import { ContactField } from './contact-field';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useContactForm();
+  const codeRequest = useCodeRequest();
+  const [invalidText, setInvalidText] = useState<string | null>(null);
+
+  const handleSubmit = (): void => {
+    if (form.contact === null) return setInvalidText(form.text);
+    codeRequest.mutate(form.contact, {
+      onSuccess: (sentCode) => navigation.navigate('Code', sentCode),
+    });
+  };
+
+  const getErrorText = (): string | null => {
+    if (form.contact === null && invalidText === form.text) {
+      return t(form.kind === 'phone' ? 'auth.invalidPhone' : 'auth.invalidEmail');
+    }
+    const hasFailed = codeRequest.isError && codeRequest.variables === form.contact;
+    return hasFailed ? getErrorMessage(t, codeRequest.error) : null;
+  };
+
+  return (
+    <Screen>
+      <LanguageSwitch />
+      <Spacer />
+      <Brand />
+      <SegmentedControl
+        choices={[
+          { value: 'phone', label: t('auth.phone') },
+          { value: 'email', label: t('auth.email') },
+        ]}
+        value={form.kind}
+        onChange={form.setKind}
+      />
+      <ContactField form={form} errorText={getErrorText()} onSubmit={handleSubmit} />
+      <Button label={t('auth.requestCode')} isBusy={codeRequest.isPending} onPress={handleSubmit} />
+      <Spacer />
+      <Spacer />
+      <AppText variant="caption" color={colors.textSecondary} isCentered>
+        {t('auth.newAccountHint')}
+      </AppText>
+    </Screen>
+  );
+}
+
+function LanguageSwitch(): ReactElement {
+  const settingsStore = useSettingsStore();
+  const otherLanguage = useLanguage() === 'en' ? 'zh-Hans' : 'en';
+  return (
+    <Row>
+      <Spacer />
+      <Chip
+        icon="language"
+        label={LANGUAGE_NAMES[otherLanguage]}
+        onPress={() => settingsStore.setState({ language: otherLanguage })}
+      />
+    </Row>
+  );
+}
+
+function Brand(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column gap="xs" isCentered style={styles.brand}>
+      <Logo size={120} />
+      <AppText role="heading" variant="hero" maxFontSizeMultiplier={1} style={styles.name}>
+        Oriole
+      </AppText>
+      <AppText color={colors.textSecondary} isCentered>
+        {t('auth.tagline')}
+      </AppText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { marginBottom: spacing.gutter },
+  name: { letterSpacing: 2 },
+});

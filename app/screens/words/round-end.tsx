@@ -1,0 +1,55 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { QueryView } from '@/components/query-view';
+import { useAction } from '@/hooks/use-action';
+import { useDaySummary } from '@/hooks/words/use-daily-status';
+import type { StudyRound } from '@/services/words/study-round';
+
+export function DailyRoundEnd({ round }: { round: StudyRound }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const checkIn = useAction(async () => {
+    if (await round.checkIn()) navigation.dispatch(StackActions.replace('CheckIn'));
+  });
+
+  return (
+    <QueryView query={useDaySummary()} skeletonHeights={[420]}>
+      {({ isCheckedIn }) => (
+        <EmptyState
+          icon="checkmark-done"
+          tone="words"
+          title={t('words.roundDoneTitle')}
+          hint={t(isCheckedIn ? 'words.checkedInHint' : 'words.roundDoneHint')}
+          action={{
+            label: t(isCheckedIn ? 'words.checkedIn' : 'words.checkIn'),
+            isDisabled: isCheckedIn,
+            isBusy: checkIn.isPending,
+            onPress: () => checkIn.mutate(),
+          }}
+        >
+          {isCheckedIn && (
+            <Button variant="text" label={t('words.done')} onPress={navigation.goBack} />
+          )}
+        </EmptyState>
+      )}
+    </QueryView>
+  );
+}
+
+export function PracticeRoundEnd({ wordCount }: { wordCount: number }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="checkmark-done"
+      tone="words"
+      title={t('words.practiceDoneTitle')}
+      hint={t('words.practiceDoneHint', { count: wordCount })}
+      action={{ label: t('words.done'), onPress: navigation.goBack }}
+    />
+  );
+}

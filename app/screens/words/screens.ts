@@ -1,0 +1,15 @@
+import { BookListScreen } from './book-list-screen';
+import { BookScreen } from './book-screen';
+import { CheckInScreen } from './check-in-screen';
+import { MyWordsScreen } from './my-words-screen';
+import { UnitScreen } from './unit-screen';
+import { WordStudyScreen } from './word-study-screen';
+
+export const wordScreens = {
+  WordStudy: WordStudyScreen,
+  CheckIn: CheckInScreen,
+  BookList: BookListScreen,
+  Book: BookScreen,
+  Unit: UnitScreen,
+  MyWords: MyWordsScreen,
+};

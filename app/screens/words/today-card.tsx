@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Figure } from '@/components/figure';
+import { Row } from '@/components/layout';
+import { Notice } from '@/components/notice';
+import { ProgressBar } from '@/components/progress-bar';
+import { colors } from '@/constants/theme';
+import { getDailyStep } from '@/domain/daily-step';
+import type { DailyStatus } from '@/hooks/words/use-daily-status';
+
+/** Today's counts and the one main action. */
+export function TodayCard({ status }: { status: DailyStatus }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { book, coveredCount } = status;
+  const step = getDailyStep(status);
+
+  return (
+    <Card>
+      <Row gap="xs">
+        <Figure value={status.newWordsLeft} label={t('words.newLeft')} color={colors.warning} />
+        <Figure value={status.dueReviewCount} label={t('words.reviewsDue')} color={colors.accent} />
+        <Figure
+          value={`${Math.floor((coveredCount / book.wordCount) * 100)}%`}
+          label={t('words.planProgress')}
+        />
+      </Row>
+      <ProgressBar tone="words" value={coveredCount} max={book.wordCount} label={book.title} />
+      <BookNotice status={status} />
+      {step === 'done' ? (
+        <Notice icon="checkmark-circle" iconColor={colors.success} text={t('words.checkedIn')} />
+      ) : (
+        <Button label={t(`words.${step}`)} onPress={() => navigation.navigate('WordStudy')} />
+      )}
+    </Card>
+  );
+}
+
+function BookNotice({ status }: { status: DailyStatus }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!status.isBookLocked && status.unseenCount > 0) return null;
+  return (
+    <Notice
+      icon={status.isBookLocked ? 'lock-closed' : 'trophy'}
+      text={t(status.isBookLocked ? 'words.bookLocked' : 'words.bookFinished')}
+      action={
+        <Button
+          variant="text"
+          label={t('words.books')}
+          onPress={() => navigation.navigate('BookList')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { signOut } from 'firebase/auth';
+import { useEffect, useState } from 'react';
+
+import { useDependencies } from '@/contexts/dependencies-context';
+import type { QueryState } from '@/domain/query-state';
+import { type Account, openAccount } from '@/services/account';
+import { watchProfileAndWallet } from '@/services/profile-service';
+
+/** Opens the user's database and keeps it in sync with the server until unmounting. */
+export function useOpenedAccount(uid: string): QueryState<Account> {
+  const dependencies = useDependencies();
+  const queryClient = useQueryClient();
+  const [account, setAccount] = useState<Account>();
+  const [error, setError] = useState<Error | null>(null);
+
+  useEffect(() => {
+    if (error) return;
+    const opening = openAccount(dependencies, uid);
+    opening.then(setAccount, setError);
+    return () => void opening.then((opened) => opened.close(), setError);
+  }, [dependencies, uid, error]);
+
+  useEffect(() => {
+    if (!account) return;
+    const unsubscribeDatabase = account.database.subscribe((scope) => {
+      // User queries join content tables, so a content change invalidates both scopes.
+      const filters = scope === 'user' ? { queryKey: ['user'] } : {};
+      // A first load that is still running may have read the database before this write.
+      void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+    });
+    const unsubscribeProfile = watchProfileAndWallet(
+      account,
+      () => void signOut(account.firebase.auth),
+    );
+    account.sync.start();
+    return () => {
+      unsubscribeDatabase();
+      unsubscribeProfile();
+      queryClient.clear();
+    };
+  }, [account, queryClient]);
+
+  return { data: account, error, refetch: () => setError(null) };
+}

@@ -1,0 +1,10 @@
+import { listWordCards, type WordCard } from '@/services/words/word-cards';
+
+import { useLocalQuery } from '../use-local-query';
+
+export function useWordCard(wordId: string): WordCard | undefined {
+  const { data } = useLocalQuery(['wordCard', wordId], ({ database }) =>
+    listWordCards(database, [wordId]),
+  );
+  return data?.[0];
+}
