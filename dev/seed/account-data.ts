@@ -1,29 +1,14 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
 import type { ProfileChanges } from '@/domain/profile';
 import type { Product } from '@/domain/store';
 import { createStudyPlan, DEFAULT_DAILY_NEW, STUDY_PLAN_ID } from '@/domain/study-plan';
-import type { UserCollection, UserRecord } from '@/domain/user-collections';
 import { createOrder } from '@/functions/src/billing/orders';
 import { confirmPayment } from '@/functions/src/billing/payments';
 import type { ServerDependencies } from '@/functions/src/dependencies';
 import { createFakeReceipt } from '@/test/fakes/store-receipt';
 
-/** Writes `recordsById` as a device's sync would. */
-export async function seedRecords<C extends UserCollection>(
-  { firestore, now }: ServerDependencies,
-  uid: string,
-  collection: C,
-  recordsById: Record<string, UserRecord<C>>,
-): Promise<void> {
-  const syncFields = { updatedAt: now(), isDeleted: false, syncedAt: FieldValue.serverTimestamp() };
-  const batch = firestore.batch();
-  for (const [id, record] of Object.entries(recordsById)) {
-    batch.set(firestore.doc(`users/${uid}/${collection}/${id}`), { ...record, ...syncFields });
-  }
-  await batch.commit();
-}
+import { writeUserRecords } from './user-records';
 
 export async function seedOnboarding(
   dependencies: ServerDependencies,
@@ -32,8 +17,8 @@ export async function seedOnboarding(
   wordBookId: string,
 ): Promise<void> {
   await dependencies.firestore.doc(`users/${uid}`).update(profile);
-  await seedRecords(dependencies, uid, 'studyPlans', {
-    [STUDY_PLAN_ID]: createStudyPlan(wordBookId, DEFAULT_DAILY_NEW),
+  await writeUserRecords(dependencies.firestore, uid, {
+    studyPlans: { [STUDY_PLAN_ID]: createStudyPlan(wordBookId, DEFAULT_DAILY_NEW) },
   });
 }
 
