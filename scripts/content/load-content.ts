@@ -53,6 +53,13 @@ export function openSource(directory: string): Source {
   return { directory: path.resolve(directory), report };
 }
 
+let cachedBundledWords: Word[] | undefined;
+
+function getBundledWords(): Word[] {
+  cachedBundledWords ??= readDictionary(openSource(BUNDLED_CONTENT_DIRECTORY));
+  return cachedBundledWords;
+}
+
 /** Merges `dictionaries` by id. A later entry replaces an earlier one. */
 export function mergeWords(...dictionaries: Word[][]): Word[] {
   return [...new Map(dictionaries.flat().map((word) => [word.id, word])).values()];
@@ -71,10 +78,7 @@ export function loadContent(directory: string, publishedWords: Word[] = []): Con
   }
 
   const words = readDictionary(source);
-  const bundledWords =
-    source.directory === BUNDLED_CONTENT_DIRECTORY
-      ? []
-      : readDictionary(openSource(BUNDLED_CONTENT_DIRECTORY));
+  const bundledWords = source.directory === BUNDLED_CONTENT_DIRECTORY ? [] : getBundledWords();
   const dictionary = mergeWords(bundledWords, publishedWords, words);
   const items = {
     words,
