@@ -1,0 +1,12 @@
+import { AudioModule } from 'expo-audio';
+
+import { createVoiceRecorder, type VoiceRecorder } from '@/services/device/voice-recorder';
+
+/** In a browser, expo-audio's recorder class has another name and records into a blob. */
+export function createPreviewVoiceRecorder(): VoiceRecorder {
+  const BrowserRecorder = Reflect.get(AudioModule, 'AudioRecorderWeb');
+  return createVoiceRecorder({
+    createRecorder: (options) => Object.assign(new BrowserRecorder(options), { release() {} }),
+    deleteRecording: (uri) => URL.revokeObjectURL(uri),
+  });
+}
