@@ -50,16 +50,14 @@ export function useStarredWords(searchText: string): StarredWords {
   };
 }
 
-/** Stars an unstarred card, or removes its star with an offer to undo. */
-export function useStarToggle(): Action<WordCard> {
+/** Stars an unstarred card, with `sentence` if given, or removes its star with an offer to undo. */
+export function useStarToggle(sentence?: string): Action<WordCard> {
   const { t } = useTranslation();
   const { showToast } = useOverlays();
-  const restoration = useAction((account, { word, star }: WordCard) =>
-    starWords(account, [word.id], star?.sentence),
-  );
+  const restoration = useAction((account, { word }: WordCard) => starWords(account, [word.id]));
 
   return useAction(async (account, card) => {
-    if (!card.star) return starWords(account, [card.word.id]);
+    if (!card.star) return starWords(account, [card.word.id], sentence);
     await unstarWord(account, card.word.id);
     showToast({
       text: t('words.starRemoved', { headword: card.word.headword }),

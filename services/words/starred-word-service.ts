@@ -10,20 +10,40 @@ const MATCHING_STARS = `
   WHERE starredWords.isDeleted = 0 AND (instr(searchHeadword, $text) OR instr(meaningZh, $text))
   ORDER BY starredAt DESC`;
 
-/** Stars the words, so that the first of `wordIds` is listed first. */
+/** Includes removed stars, whose rows keep their data. */
+async function getStoredSentences(
+  reader: SqlReader,
+  wordIds: string[],
+): Promise<Map<string, string | null>> {
+  const rows = await reader.getAll<{ id: string; sentence: string | null }>(
+    `SELECT id, data ->> 'sentence' AS sentence FROM starredWords
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(wordIds)],
+  );
+  return new Map(rows.map(({ id, sentence }) => [id, sentence]));
+}
+
+/**
+ * Stars the words, so that the first of `wordIds` is listed first. Without `sentence`, each word
+ * keeps the sentence of its previous star.
+ */
 export function starWords(
   account: Account,
   wordIds: string[],
   sentence: string | null = null,
 ): Promise<void> {
   const now = account.clock.now();
-  const storedSentence = sentence?.slice(0, MAX_SENTENCE_LENGTH) ?? null;
-  return account.editRecords((editor) =>
-    editor.putMany(
+  const newSentence = sentence?.slice(0, MAX_SENTENCE_LENGTH);
+  return account.editRecords(async (editor) => {
+    const storedSentences = await getStoredSentences(editor.transaction, wordIds);
+    await editor.putMany(
       'starredWords',
-      wordIds.map((id, index) => [id, { starredAt: now - index, sentence: storedSentence }]),
-    ),
-  );
+      wordIds.map((id, index) => [
+        id,
+        { starredAt: now - index, sentence: newSentence ?? storedSentences.get(id) ?? null },
+      ]),
+    );
+  });
 }
 
 export function unstarWord(account: Account, wordId: string): Promise<void> {

@@ -58,3 +58,15 @@ export function listWordCards(reader: SqlReader, wordIds: string[]): Promise<Wor
     [JSON.stringify(wordIds)],
   );
 }
+
+/** Returns the `limit` words with the most lapses, leaving out mastered and known words. */
+export function listMostForgottenCards(reader: SqlReader, limit: number): Promise<WordCard[]> {
+  return selectWordCards(
+    reader,
+    `wordProgress INDEXED BY wordProgressByLapses CROSS JOIN words ON words.id = wordProgress.id
+     WHERE wordProgress.isDeleted = 0 AND lapses > 0 AND status != 'mastered'
+       AND NOT ${matchRecord('knownWords', 'words.id')}
+     ORDER BY lapses DESC, wordProgress.updatedAt DESC LIMIT ?`,
+    [limit],
+  );
+}
