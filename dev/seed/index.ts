@@ -1,10 +1,11 @@
 import { LEARNER_LOGINS } from './learners';
 import type { TestLogin } from './test-login';
+import { seedOtherTutors, TUTOR_LOGIN } from './tutors';
 
 import { findOrCreateAccount } from '@/functions/src/auth/accounts';
 import type { ServerDependencies } from '@/functions/src/dependencies';
 
-export const TEST_LOGINS: TestLogin[] = [...LEARNER_LOGINS];
+export const TEST_LOGINS: TestLogin[] = [...LEARNER_LOGINS, TUTOR_LOGIN];
 
 /** Expects emulators that hold the published content and no test login yet. */
 export async function seedTestLogins(dependencies: ServerDependencies): Promise<void> {
@@ -12,4 +13,5 @@ export async function seedTestLogins(dependencies: ServerDependencies): Promise<
     const uid = await findOrCreateAccount(dependencies, login.contact);
     await login.populate?.(dependencies, uid);
   }
+  await seedOtherTutors(dependencies);
 }
