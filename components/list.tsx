@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
+import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
@@ -12,19 +12,20 @@ interface ListProps<Item> extends Omit<FlatListProps<Item>, 'onRefresh'> {
 /** A virtualized list for a `Screen` with `isScrollable={false}`. */
 export function List<Item>({ onRefresh, ...listProps }: ListProps<Item>): ReactElement {
   return (
-    <FlatList
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      refreshControl={useRefreshControl(onRefresh)}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-      {...listProps}
-    />
+    <View style={styles.frame}>
+      <FlatList
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={useRefreshControl(onRefresh)}
+        contentContainerStyle={styles.content}
+        {...listProps}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -spacing.gutter },
+  frame: { flex: 1, marginHorizontal: -spacing.gutter },
   content: {
     flexGrow: 1,
     gap: spacing.md,

@@ -9,6 +9,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// jest-expo has no mock of the native audio module, without which the package fails to load.
+jest.mock('expo-audio', () => jest.requireActual('expo-audio/build/RecordingConstants'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
 configure({ asyncUtilTimeout: 30_000 });

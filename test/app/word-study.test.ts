@@ -1,0 +1,286 @@
+import { fireEvent, waitFor } from '@testing-library/react-native';
+import { hoursToMilliseconds, minutesToMilliseconds } from 'date-fns';
+
+import { AppError } from '@/domain/app-error';
+import { getToday } from '@/services/clock';
+import { adminFirestore } from '@/test/support/admin';
+import {
+  expectUploaded,
+  launchApp,
+  launchAs,
+  launchAsLearner,
+  type RunningApp,
+} from '@/test/support/app';
+import { TestDevice } from '@/test/support/device';
+import {
+  createLearner,
+  createProgress,
+  createWordId,
+  FIRST_HEADWORDS,
+} from '@/test/support/learners';
+import { answerKnow, findCard } from '@/test/support/word-study';
+
+const LIBRARY_DUE = {
+  records: { wordProgress: { [createWordId('library')]: createProgress({ stage: 4 }) } },
+};
+
+async function startRound(options = {}, device = new TestDevice()) {
+  const app = await launchAsLearner(options, device);
+  await app.pressButton('Start studying');
+  return app;
+}
+
+async function openBookList(app: RunningApp) {
+  await app.pressTab('Words');
+  await app.pressButton(/Word books/);
+}
+
+async function signOut(app: RunningApp) {
+  await app.pressTab('Me');
+  await app.pressButton('Sign out');
+  await app.findByText('Sign out?');
+  fireEvent.press(app.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await app.findByRole('button', { name: 'Send code' });
+}
+
+async function expectProgressCount(uid: string, expectedCount: number) {
+  const progress = adminFirestore.collection(`users/${uid}/wordProgress`);
+  await waitFor(async () => expect((await progress.get()).size).toBe(expectedCount));
+}
+
+describe('a round', () => {
+  it('takes Know tapped twice within 80 ms as one answer', async () => {
+    const app = await startRound();
+    await answerKnow(app, ['schoolbag']);
+    await findCard(app, 'book');
+
+    app.device.clock.advance(80);
+    fireEvent.press(app.getByRole('button', { name: /^Know,/ }));
+    await app.pressButton('Close');
+
+    expect(await app.findByLabelText('New words 4')).toBeOnTheScreen();
+  });
+
+  it('shows the next interval on each grade button', async () => {
+    const app = await startRound(LIBRARY_DUE);
+
+    for (const name of ['Forgot, in 5 min', 'Vague, in 12 h', 'Know, in 2 days']) {
+      expect(await app.findByRole('button', { name })).toBeOnTheScreen();
+    }
+  });
+
+  it('starts with a due review, its meaning covered', async () => {
+    const app = await startRound(LIBRARY_DUE);
+
+    await findCard(app, 'library');
+
+    expect(app.queryByText('图书馆')).toBeNull();
+  });
+
+  it('shows the meaning of a covered card after Vague', async () => {
+    const app = await startRound(LIBRARY_DUE);
+
+    await app.pressButton(/^Vague,/);
+
+    expect(await app.findByText('图书馆')).toBeOnTheScreen();
+  });
+
+  it('adds a word that falls due meanwhile to its end', async () => {
+    const app = await startRound();
+    await answerKnow(app, ['schoolbag']);
+
+    app.device.clock.advance(minutesToMilliseconds(5));
+    await answerKnow(app, FIRST_HEADWORDS.slice(1, 5));
+
+    expect(await findCard(app, 'schoolbag')).toBeOnTheScreen();
+  });
+
+  it('returns the quota when the answer to a new word is undone', async () => {
+    const app = await startRound();
+    await answerKnow(app, ['schoolbag', 'book']);
+
+    await app.pressButton('Undo last answer');
+    await findCard(app, 'book');
+    await app.pressButton('Close');
+
+    expect(await app.findByLabelText('New words 4')).toBeOnTheScreen();
+  });
+
+  it('restores the stage when the answer to a review is undone', async () => {
+    const app = await startRound(LIBRARY_DUE);
+    await app.pressButton(/^Forgot,/);
+
+    await app.pressButton('Undo last answer');
+
+    const path = `users/${app.user.uid}/wordProgress/${createWordId('library')}`;
+    await expectUploaded(app, path, { stage: 4, lapses: 0, updatedAt: app.device.clock.now() });
+  });
+
+  it("offers the new day's words instead of a check-in after midnight", async () => {
+    const app = await startRound();
+    await answerKnow(app, FIRST_HEADWORDS.slice(0, 5));
+    await app.findByRole('button', { name: 'Check in' });
+
+    app.device.clock.advance(hoursToMilliseconds(24));
+    await app.pressButton('Check in');
+
+    expect(await findCard(app, 'desk')).toBeOnTheScreen();
+  });
+
+  it('logs its minutes, without the idle time', async () => {
+    const app = await startRound();
+    await findCard(app, 'schoolbag');
+
+    app.device.clock.advance(minutesToMilliseconds(10));
+    app.device.setForeground(false);
+
+    const logs = adminFirestore.collection(`users/${app.user.uid}/studyLogs`);
+    await waitFor(async () =>
+      expect((await logs.get()).docs.map((log) => log.data())).toMatchObject([
+        { date: getToday(app.device.clock), minutes: 1 },
+      ]),
+    );
+  });
+});
+
+describe('pronunciation', () => {
+  it('uses the accent of the study plan', async () => {
+    const app = await startRound({ plan: { accent: 'uk' } });
+
+    await app.pressButton('Pronounce schoolbag');
+
+    expect(app.device.dependencies.speech.speak).toHaveBeenLastCalledWith('schoolbag', {
+      accent: 'uk',
+    });
+  });
+
+  it('explains how to install a voice on a phone that has none', async () => {
+    const device = new TestDevice();
+    device.dependencies.speech.speak.mockRejectedValue(new AppError('no-voice'));
+    const app = await startRound({}, device);
+
+    await app.pressButton('Pronounce schoolbag');
+
+    expect(await app.findByText(/^Install an English voice/)).toBeOnTheScreen();
+  });
+});
+
+describe('word books', () => {
+  it('keeps the 30 learned words of a book after switching away and back', async () => {
+    const wordList = await adminFirestore.doc('wordBooks/primary/wordLists/current').get();
+    const wordIds = wordList
+      .get('units')
+      .flatMap((unit) => unit.wordIds)
+      .slice(0, 30);
+    const wordProgress = Object.fromEntries(wordIds.map((id) => [id, createProgress()]));
+    const app = await launchAsLearner({ records: { wordProgress } });
+    await openBookList(app);
+
+    await app.pressButton(/^观鸟词汇/);
+    await app.findByRole('button', { name: /^观鸟词汇/, selected: true });
+    await app.pressButton(/^小学核心词汇/);
+
+    expect(
+      await app.findByRole('button', { name: '小学核心词汇, 30 of 583 learned', selected: true }),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers no new words from a premium book after the membership has ended', async () => {
+    const app = await launchAsLearner({
+      plan: { wordBookId: 'cet4' },
+      wallet: { memberUntil: Date.now() - 1 },
+    });
+
+    expect(await app.findByLabelText('New words 0')).toBeOnTheScreen();
+  });
+});
+
+it('keeps a check-in made in Shanghai after the phone moves to Toronto', async () => {
+  const device = new TestDevice();
+  device.clock.timeZone = 'Asia/Shanghai';
+  device.clock.instant = Date.parse('2026-03-10T07:00+08:00');
+  const records = {
+    checkIns: { '2026-03-09': { date: '2026-03-09', newCount: 5, reviewCount: 0 } },
+  };
+  const app = await startRound({ records }, device);
+  await answerKnow(app, FIRST_HEADWORDS.slice(0, 5));
+  await app.pressButton('Check in');
+  await expectUploaded(app, `users/${app.user.uid}/checkIns/2026-03-10`, { date: '2026-03-10' });
+  app.kill();
+
+  device.clock.timeZone = 'America/Toronto';
+
+  expect(await launchApp(device).findByLabelText('2-day streak')).toBeOnTheScreen();
+});
+
+it('uploads ten offline answers after the app is killed and reopened offline', async () => {
+  const app = await launchAsLearner({ plan: { dailyNew: 10 } });
+  await app.device.setOnline(false);
+  await app.pressButton('Start studying');
+  await answerKnow(app, FIRST_HEADWORDS);
+  await app.findByRole('button', { name: 'Check in' });
+  app.kill();
+
+  await launchApp(app.device).findByLabelText('New words 0');
+  await app.device.setOnline(true);
+
+  await expectProgressCount(app.user.uid, 10);
+});
+
+describe('a new phone', () => {
+  it("opens on Home with the returning learner's progress", async () => {
+    const app = await launchAsLearner(LIBRARY_DUE);
+
+    expect(await app.findByLabelText('Reviews 1')).toBeOnTheScreen();
+  });
+
+  it('does not offer onboarding while it cannot reach the server', async () => {
+    const device = new TestDevice();
+    await device.signIn(await createLearner());
+    await device.setOnline(false);
+
+    expect(await launchApp(device).findByText("You're offline")).toBeOnTheScreen();
+  });
+});
+
+describe('signing out with unsynced work', () => {
+  async function answerOffline() {
+    const app = await startRound();
+    await app.device.setOnline(false);
+    await answerKnow(app, ['schoolbag']);
+    await app.pressButton('Close');
+    return app;
+  }
+
+  async function signInAfterSigningOut(app: RunningApp, user) {
+    await signOut(app);
+    app.kill();
+    await app.device.setOnline(true);
+    return launchAs(user, app.device);
+  }
+
+  it('warns first', async () => {
+    const app = await answerOffline();
+
+    await app.pressTab('Me');
+    await app.pressButton('Sign out');
+
+    expect(
+      await app.findByText(/synced yet\. (It stays|They stay) on this phone/),
+    ).toBeOnTheScreen();
+  });
+
+  it("uploads the work at the same user's next sign-in", async () => {
+    const app = await answerOffline();
+
+    await signInAfterSigningOut(app, app.user);
+
+    await expectProgressCount(app.user.uid, 1);
+  });
+
+  it('hides the work from another user', async () => {
+    const app = await signInAfterSigningOut(await answerOffline(), await createLearner());
+
+    expect(await app.findByLabelText('New words 5')).toBeOnTheScreen();
+  });
+});
