@@ -1,7 +1,7 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
-const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
+const TEST_FILES = ['test/**', 'bench/**', '**/*.test.{ts,tsx}'];
 
 /** The top-level directories that each production directory may import, besides itself. */
 const ALLOWED_IMPORTS = {
