@@ -106,7 +106,6 @@ export const live = {
     open: '{{title}}: all prompts and phrases',
     prompts: 'Talk about',
     phrases: 'Useful phrases',
-    failed: "The topic cards didn't load.",
   },
   aboutLearner: 'About {{name}}',
   chat: {

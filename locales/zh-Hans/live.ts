@@ -102,7 +102,6 @@ export const live = {
     open: '{{title}}：查看全部问题和表达',
     prompts: '聊一聊',
     phrases: '常用表达',
-    failed: '话题卡没有加载出来。',
   },
   aboutLearner: '了解 {{name}}',
   chat: {

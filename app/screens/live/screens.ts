@@ -1,1 +1,3 @@
-export const liveScreens = {};
+import { LiveSessionScreen } from './live-session-screen';
+
+export const liveScreens = { LiveSession: LiveSessionScreen };
