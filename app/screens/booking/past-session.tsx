@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/app-text';
+import { Card, Divider } from '@/components/card';
+import { SectionHeading } from '@/components/headers';
+import { Notice } from '@/components/notice';
+import { QueryView } from '@/components/query-view';
+import { colors } from '@/constants/theme';
+import type { Feedback } from '@/domain/feedback';
+import { JOIN_LEAD_MS, type Session } from '@/domain/session';
+import { useSessionFeedback } from '@/hooks/booking/use-sessions';
+
+import { ChatHistory } from '../live/chat-history';
+import { PracticeWords } from './practice-words';
+import { Ratings } from './ratings';
+
+export function PastSession({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const hasChatOpened = (session.endedAt ?? session.startAt) >= session.startAt - JOIN_LEAD_MS;
+  return (
+    <>
+      {session.status === 'completed' ? (
+        <FeedbackSection session={session} />
+      ) : (
+        <OutcomeNotice session={session} />
+      )}
+      {hasChatOpened && (
+        <>
+          <SectionHeading title={t('booking.detail.chat')} />
+          <ChatHistory sessionId={session.id} />
+        </>
+      )}
+    </>
+  );
+}
+
+function getCause({
+  cancelledBy,
+  absentParty,
+}: Session): 'learnerCancelled' | 'tutorCancelled' | 'learnerAbsent' | 'tutorAbsent' {
+  if (absentParty) return absentParty === 'learner' ? 'learnerAbsent' : 'tutorAbsent';
+  return cancelledBy === 'learner' ? 'learnerCancelled' : 'tutorCancelled';
+}
+
+/** Says why a session did not take place, and whether it was refunded. */
+function OutcomeNotice({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const cause = t(`booking.outcomes.${getCause(session)}`);
+  if (!session.isRefunded) {
+    return <Notice icon="information-circle" text={t('booking.outcomes.forfeited', { cause })} />;
+  }
+  return (
+    <Notice
+      icon="checkmark-circle"
+      iconColor={colors.success}
+      text={t('booking.outcomes.refunded', { cause })}
+    />
+  );
+}
+
+function FeedbackSection({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const missingText = t(`booking.feedback.${session.tutorId === null ? 'none' : 'pending'}`);
+  return (
+    <>
+      <SectionHeading title={t('booking.feedback.title')} />
+      <QueryView query={useSessionFeedback(session.id)} skeletonHeights={[180]}>
+        {(feedback) =>
+          feedback ? (
+            <FeedbackDetails feedback={feedback} />
+          ) : (
+            <Notice icon="hourglass" text={missingText} />
+          )
+        }
+      </QueryView>
+    </>
+  );
+}
+
+function FeedbackDetails({ feedback }: { feedback: Feedback }): ReactElement {
+  const { comment, practiceWords } = feedback;
+  return (
+    <>
+      <Card>
+        <Ratings ratings={feedback} />
+        {comment !== '' && (
+          <>
+            <Divider />
+            <AppText selectable>{comment}</AppText>
+          </>
+        )}
+      </Card>
+      {practiceWords.length > 0 && <PracticeWords headwords={practiceWords} />}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { millisecondsToMinutes } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { SectionHeading } from '@/components/headers';
+import { Menu, MenuItem } from '@/components/menu';
+import { colors } from '@/constants/theme';
+import type { Topic } from '@/domain/content/speaking';
+import { getJoinWindow, JOIN_LEAD_MS, type Session } from '@/domain/session';
+import { useRehearsalScenario } from '@/hooks/booking/use-practice';
+import { useSessionCancellation } from '@/hooks/booking/use-sessions';
+
+import { RefundNotice } from './refund-notice';
+import { RetryNotice } from './retry-notice';
+import { SummaryDetails } from './summary-details';
+
+export function UpcomingSession({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const cancellation = useSessionCancellation();
+  return (
+    <>
+      <Rehearsal topic={session.topic} />
+      {session.learnerSummary && (
+        <>
+          <SectionHeading title={t('booking.summary.sharedTitle')} />
+          <Card>
+            <SummaryDetails summary={session.learnerSummary} />
+          </Card>
+        </>
+      )}
+      {session.status === 'booked' && (
+        <>
+          <SectionHeading title={t('booking.cancellation.heading')} />
+          <RefundNotice startAt={session.startAt} />
+          <Button
+            label={t('booking.cancellation.action')}
+            variant="secondary"
+            isCompact
+            isBusy={cancellation.isPending}
+            onPress={() => cancellation.mutate(session)}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+function Rehearsal({ topic }: { topic: Topic }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useRehearsalScenario(topic);
+  const scenario = query.data;
+  if (!scenario) return <RetryNotice query={query} />;
+  return (
+    <>
+      <SectionHeading title={t('booking.detail.rehearse')} />
+      <Menu>
+        <MenuItem
+          icon="chatbubbles"
+          tone="scenarios"
+          title={scenario.title}
+          detail={t(`booking.detail.scenarioLevels.${scenario.level}`, {
+            count: scenario.lines.length,
+          })}
+          onPress={() => navigation.navigate('Scenario', { scenarioId: scenario.id })}
+        />
+      </Menu>
+    </>
+  );
+}
+
+export function JoinAction({ session, now }: { session: Session; now: number }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const joinWindow = getJoinWindow(session, now);
+  return (
+    <>
+      {joinWindow === 'early' && (
+        <AppText variant="caption" color={colors.textSecondary} isCentered>
+          {t('booking.detail.joinHint', { count: millisecondsToMinutes(JOIN_LEAD_MS) })}
+        </AppText>
+      )}
+      <Button
+        label={t('booking.detail.join')}
+        icon="videocam"
+        isDisabled={joinWindow !== 'open'}
+        onPress={() => navigation.navigate('LiveSession', { sessionId: session.id })}
+      />
+    </>
+  );
+}
