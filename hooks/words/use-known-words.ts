@@ -1,9 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOverlays } from '@/contexts/overlay-context';
-import { setWordsKnown } from '@/services/words/known-word-service';
+import type { QueryState } from '@/domain/query-state';
+import { listKnownCards, setWordsKnown } from '@/services/words/known-word-service';
+import type { WordCard } from '@/services/words/word-cards';
 
 import { type Action, useAction } from '../use-action';
+import { useLocalQuery } from '../use-local-query';
+import { usePageLimit } from './use-page-limit';
+
+export function useKnownWords(): { query: QueryState<WordCard[]>; loadMore(): void } {
+  const [limit, raiseLimit] = usePageLimit();
+  const query = useLocalQuery(
+    ['knownWords', limit],
+    ({ database }) => listKnownCards(database, limit),
+    {
+      keepsPreviousData: true,
+    },
+  );
+  return { query, loadMore: () => raiseLimit(query.data?.length) };
+}
 
 interface KnownChange {
   wordIds: string[];

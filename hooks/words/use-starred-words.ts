@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOverlays } from '@/contexts/overlay-context';
@@ -7,6 +6,7 @@ import {
   countStarredWords,
   listStarredCards,
   listStarredWordIds,
+  shareStarredWords,
   starWords,
   unstarWord,
 } from '@/services/words/starred-word-service';
@@ -14,8 +14,7 @@ import type { WordCard } from '@/services/words/word-cards';
 
 import { type Action, useAction } from '../use-action';
 import { useLocalQuery } from '../use-local-query';
-
-const PAGE_SIZE = 50;
+import { usePageLimit } from './use-page-limit';
 
 export interface StarredWordPage {
   cards: WordCard[];
@@ -31,7 +30,7 @@ export interface StarredWords {
 }
 
 export function useStarredWords(searchText: string): StarredWords {
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [limit, raiseLimit] = usePageLimit();
   const query = useLocalQuery(
     ['starredWords', searchText, limit],
     async ({ database }) => ({
@@ -43,9 +42,7 @@ export function useStarredWords(searchText: string): StarredWords {
   );
   return {
     query,
-    loadMore() {
-      if (query.data?.cards.length === limit) setLimit(limit + PAGE_SIZE);
-    },
+    loadMore: () => raiseLimit(query.data?.cards.length),
     matchListing: useAction(({ database }) => listStarredWordIds(database, searchText)),
   };
 }
@@ -64,4 +61,12 @@ export function useStarToggle(sentence?: string): Action<WordCard> {
       action: { label: t('common.undo'), onPress: () => restoration.mutate(card) },
     });
   });
+}
+
+/** Shares the starred words that match `searchText`. The input is the offset of the first. */
+export function useStarredWordExport(searchText: string): Action<number> {
+  const { t } = useTranslation();
+  return useAction((account, offset) =>
+    shareStarredWords(account, { title: t('words.myWords'), searchText, offset }),
+  );
 }

@@ -1,5 +1,5 @@
 import type { Account } from '../account';
-import { getNumber, type SqlReader } from '../database/database';
+import type { SqlReader } from '../database/database';
 import { selectWordCards, type WordCard } from './word-cards';
 
 const KNOWN_WORDS =
@@ -28,8 +28,4 @@ export function listKnownCards(reader: SqlReader, limit: number): Promise<WordCa
     `${KNOWN_WORDS} ORDER BY knownWords.updatedAt DESC, searchHeadword LIMIT ?`,
     [limit],
   );
-}
-
-export function countKnownWords(reader: SqlReader): Promise<number> {
-  return getNumber(reader, `SELECT count(*) FROM ${KNOWN_WORDS}`);
 }

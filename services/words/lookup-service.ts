@@ -4,6 +4,7 @@ import { normalizeSearchText } from '@/domain/text';
 import { listLookupForms, rankEntries, type TextSpan } from '@/domain/tokens';
 
 import type { SqlReader } from '../database/database';
+import { selectWords } from './word-cards';
 
 /** Returns the entries that each of `terms` may be a form of, best first, with one query. */
 export async function lookUpTerms(reader: SqlReader, terms: string[]): Promise<Word[][]> {
@@ -36,16 +37,14 @@ export async function findWordIds(reader: SqlReader, headwords: string[]): Promi
   return [...new Set(matches.flatMap(([word]) => word?.id ?? []))];
 }
 
-/** Returns the entries of several words that have one of `forms` as a word. */
-async function listPhrases(reader: SqlReader, forms: string[]): Promise<Word[]> {
-  const rows = await reader.getAll<{ data: string }>(
-    `SELECT data FROM words WHERE rowid IN (
-       SELECT rowid FROM words INDEXED BY wordsByHeadword
-       WHERE instr(searchHeadword, ' ') AND EXISTS (
-         SELECT 1 FROM json_each(?) WHERE instr(' ' || searchHeadword || ' ', ' ' || value || ' ')))`,
+/** Returns the multi-word entries that contain one of `forms` as a word. */
+function listPhrases(reader: SqlReader, forms: string[]): Promise<Word[]> {
+  return selectWords(
+    reader,
+    `words INDEXED BY wordsByHeadword WHERE instr(searchHeadword, ' ') AND EXISTS (
+       SELECT 1 FROM json_each(?) WHERE instr(' ' || searchHeadword || ' ', ' ' || value || ' '))`,
     [JSON.stringify(forms)],
   );
-  return rows.map(({ data }) => JSON.parse(data));
 }
 
 /**

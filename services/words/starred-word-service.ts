@@ -1,9 +1,10 @@
+import { formatWordList, MAX_LIST_ENTRY_COUNT } from '@/domain/pasted-list';
 import { normalizeSearchText } from '@/domain/text';
 import { MAX_SENTENCE_LENGTH } from '@/domain/user-collections';
 
 import type { Account } from '../account';
 import { getNumber, type SqlReader } from '../database/database';
-import { selectWordCards, type WordCard } from './word-cards';
+import { selectWordCards, selectWords, type WordCard } from './word-cards';
 
 const MATCHING_STARS = `
   starredWords JOIN words ON words.id = starredWords.id
@@ -73,4 +74,20 @@ export function countStarredWords(reader: SqlReader, searchText: string): Promis
   return getNumber(reader, `SELECT count(*) FROM ${MATCHING_STARS}`, {
     $text: normalizeSearchText(searchText),
   });
+}
+
+/**
+ * Opens the share sheet with up to `MAX_LIST_ENTRY_COUNT` matching starred words from `offset` on.
+ * The limit keeps the text below Android's 1 MB cap on what one app passes to another.
+ */
+export async function shareStarredWords(
+  { database, shareSheet }: Account,
+  { title, searchText, offset }: { title: string; searchText: string; offset: number },
+): Promise<void> {
+  const words = await selectWords(
+    database,
+    `${MATCHING_STARS} LIMIT ${MAX_LIST_ENTRY_COUNT} OFFSET $offset`,
+    { $text: normalizeSearchText(searchText), $offset: offset },
+  );
+  await shareSheet.shareText(title, formatWordList(words, offset + 1));
 }

@@ -8,12 +8,11 @@ import { getToday } from '../clock';
 import { toAppError } from '../firebase/requests';
 import { answerWord, undoAnswer } from './answer-service';
 import { createCheckIn } from './check-in-service';
+import { setWordsKnown } from './known-word-service';
 import { starWords, unstarWord } from './starred-word-service';
 import { loadDailyQueue, QUEUE_PAGE_SIZE, type QueuePage } from './study-queue-service';
+import { createTapGuard } from './tap-guard';
 import { listWordCards, type WordCard } from './word-cards';
-
-/** A second tap within this time is a bounce, not an answer to the next card. */
-const DOUBLE_TAP_MS = 250;
 
 export interface RoundState {
   /** The current card first. Empty while loading and after the round has ended. */
@@ -43,14 +42,17 @@ export class StudyRound {
     error: null,
   }));
   private readonly startedAt: number;
-  private lastTapAt = 0;
+  private readonly acceptTap: () => boolean;
   private latestLoadId = 0;
+  /** How `lastAnsweredCard` was dismissed. */
+  private lastAction: 'grade' | 'markKnown' = 'grade';
 
   constructor(
     private readonly account: Account,
     private readonly wordIds?: string[],
   ) {
     this.startedAt = account.clock.now();
+    this.acceptTap = createTapGuard(account.clock);
   }
 
   /** Replaces the cards with what remains of the round. */
@@ -81,6 +83,7 @@ export class StudyRound {
     if (!card || isAnswered || !this.acceptTap()) return;
 
     void this.reportFailure(() => answerWord(this.account, card.word.id, grade));
+    this.lastAction = 'grade';
     this.state.setState(({ answeredCount }) => ({
       answeredCount: answeredCount + 1,
       lastAnsweredCard: card,
@@ -88,6 +91,23 @@ export class StudyRound {
     const isCovered = card.progress !== null && !isRevealed;
     if (isCovered && grade !== 'know') this.state.setState({ isRevealed: true, isAnswered: true });
     else this.showNextCard();
+  }
+
+  /**
+   * Skips the current card as already known. In the daily queue this is not an answer: a review
+   * shortens the round, and the book's next word replaces a new word.
+   */
+  markCardKnown(): void {
+    const { cards, isAnswered, answeredCount, totalCount } = this.state.getState();
+    const [card] = cards;
+    if (!card || isAnswered || !this.acceptTap()) return;
+
+    void this.reportFailure(() => setWordsKnown(this.account, [card.word.id], true));
+    this.lastAction = 'markKnown';
+    this.state.setState({ lastAnsweredCard: card });
+    if (this.wordIds) this.state.setState({ answeredCount: answeredCount + 1 });
+    else if (card.progress) this.state.setState({ totalCount: totalCount - 1 });
+    this.showNextCard();
   }
 
   /** Leaves a card that was shown after its answer. */
@@ -98,6 +118,7 @@ export class StudyRound {
   undoLastAnswer(): void {
     const { cards, isAnswered, answeredCount, lastAnsweredCard } = this.state.getState();
     if (!lastAnsweredCard) return;
+    if (this.lastAction === 'markKnown') return void this.undoMarkKnown(lastAnsweredCard);
 
     this.latestLoadId += 1;
     void this.reportFailure(() => undoAnswer(this.account, lastAnsweredCard));
@@ -133,6 +154,20 @@ export class StudyRound {
     return true;
   }
 
+  /** Reloads the cards, which may already include the word that replaced `card`. */
+  private async undoMarkKnown(card: WordCard): Promise<void> {
+    this.state.setState(({ answeredCount }) => ({
+      cards: [],
+      answeredCount: this.wordIds ? answeredCount - 1 : answeredCount,
+      lastAnsweredCard: null,
+      endedOn: null,
+    }));
+    await this.reportFailure(async () => {
+      await setWordsKnown(this.account, [card.word.id], false);
+      await this.loadCards();
+    });
+  }
+
   private async loadPage(): Promise<QueuePage> {
     if (!this.wordIds) return loadDailyQueue(this.account, this.startedAt);
     const remainingIds = this.wordIds.slice(this.state.getState().answeredCount);
@@ -147,13 +182,6 @@ export class StudyRound {
     const cards = this.state.getState().cards.slice(1);
     if (cards.length === 0) void this.loadCards();
     else this.state.setState({ cards, isRevealed: false, isAnswered: false });
-  }
-
-  private acceptTap(): boolean {
-    const now = this.account.clock.now();
-    if (Math.abs(now - this.lastTapAt) < DOUBLE_TAP_MS) return false;
-    this.lastTapAt = now;
-    return true;
   }
 
   private async reportFailure(task: () => Promise<void>): Promise<void> {

@@ -28,7 +28,20 @@ export function matchRecord(
   return `EXISTS (SELECT 1 FROM ${table} AS record WHERE record.id = ${idColumn} AND record.isDeleted = 0)`;
 }
 
-/** Loads cards. `fromClause` is the SQL after `FROM`, and must include the `words` table. */
+/** Loads entries. `fromClause` is the SQL after `FROM`, and must include the `words` table. */
+export async function selectWords(
+  reader: SqlReader,
+  fromClause: string,
+  parameters: SqlParameters,
+): Promise<Word[]> {
+  const rows = await reader.getAll<{ data: string }>(
+    `SELECT words.data FROM ${fromClause}`,
+    parameters,
+  );
+  return rows.map(({ data }) => JSON.parse(data));
+}
+
+/** Like `selectWords`, with the learner's records. */
 export async function selectWordCards(
   reader: SqlReader,
   fromClause: string,

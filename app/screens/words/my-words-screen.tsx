@@ -5,12 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { BackHeader } from '@/components/headers';
+import { IconButton } from '@/components/icon-button';
+import { Column, Row } from '@/components/layout';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
 import { useStarredWords } from '@/hooks/words/use-starred-words';
 
 import { OfflineNotice } from '../offline-notice';
+import { ExportButton } from './export-button';
 import { WordList } from './word-list';
 
 export function MyWordsScreen(): ReactElement {
@@ -40,13 +43,28 @@ export function MyWordsScreen(): ReactElement {
         tone="words"
         title={t('words.noMatchTitle')}
         hint={t('words.noMatchHint')}
+        action={{
+          label: t('vocabulary.add.searchDictionary'),
+          onPress: () => navigation.navigate('AddWords', { searchText }),
+        }}
       />
     );
 
   return (
     <Screen
       isScrollable={false}
-      header={<BackHeader title={t('words.myWords')} />}
+      header={
+        <BackHeader
+          title={t('words.myWords')}
+          action={
+            <IconButton
+              icon="add"
+              label={t('vocabulary.add.title')}
+              onPress={() => navigation.navigate('AddWords')}
+            />
+          }
+        />
+      }
       footer={
         matchCount > 0 && (
           <Button label={t('words.reviewThese', { count: matchCount })} onPress={reviewMatches} />
@@ -55,7 +73,16 @@ export function MyWordsScreen(): ReactElement {
     >
       <OfflineNotice />
       {totalCount > 0 && (
-        <SearchField label={t('words.search')} value={searchText} onChangeText={setSearchText} />
+        <Row>
+          <Column isFlexible>
+            <SearchField
+              label={t('words.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          </Column>
+          <ExportButton searchText={searchText} wordCount={matchCount} />
+        </Row>
       )}
       <QueryView query={query}>
         {({ cards }) => <WordList cards={cards} onEndReached={loadMore} emptyState={emptyState} />}

@@ -1,6 +1,10 @@
+import { AddWordsScreen } from './add-words-screen';
 import { BookListScreen } from './book-list-screen';
 import { BookScreen } from './book-screen';
 import { CheckInScreen } from './check-in-screen';
+import { DrillListScreen } from './drill-list-screen';
+import { DrillScreen } from './drill-screen';
+import { KnownWordsScreen } from './known-words-screen';
 import { MyWordsScreen } from './my-words-screen';
 import { UnitScreen } from './unit-screen';
 import { WordStudyScreen } from './word-study-screen';
@@ -12,4 +16,8 @@ export const wordScreens = {
   Book: BookScreen,
   Unit: UnitScreen,
   MyWords: MyWordsScreen,
+  AddWords: AddWordsScreen,
+  KnownWords: KnownWordsScreen,
+  DrillList: DrillListScreen,
+  Drill: DrillScreen,
 };

@@ -3,21 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
 import { Card, Divider } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Column, Row, Spacer } from '@/components/layout';
 import { Tag } from '@/components/tag';
 import { Touchable } from '@/components/touchable';
 import { colors, radii, spacing } from '@/constants/theme';
-import { TEXT_VARIANTS } from '@/constants/typography';
 import { usePronunciation } from '@/hooks/use-pronunciation';
 import { useAutoPronunciation } from '@/hooks/words/use-auto-pronunciation';
 import type { WordCard } from '@/services/words/word-cards';
 
+import { Headword } from './headword';
 import { MemoryStage, PhoneticButton, StarButton, WordMeaning } from './word-parts';
 
-/** A generous average glyph width of Montserrat Bold, as a share of the font size. */
-const GLYPH_WIDTH_RATIO = 0.7;
 /** The share of the window's height that keeps the divider still from card to card. */
 const FRONT_HEIGHT_RATIO = 0.22;
 
@@ -26,6 +25,8 @@ interface StudyCardProps {
   isCovered: boolean;
   onReveal(): void;
   onToggleStar(): void;
+  /** Omitted when the card cannot be marked as already known. */
+  onMarkKnown?(): void;
 }
 
 export function StudyCard({
@@ -33,6 +34,7 @@ export function StudyCard({
   isCovered,
   onReveal,
   onToggleStar,
+  onMarkKnown,
 }: StudyCardProps): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
@@ -42,12 +44,20 @@ export function StudyCard({
 
   return (
     <Card style={styles.card}>
-      <Row style={styles.topRow}>
+      <Row gap="xs" style={styles.topRow}>
         <Tag
           label={t(progress ? 'words.reviewWord' : 'words.newWord')}
           color={progress ? colors.accent : colors.warning}
         />
         <Spacer />
+        {onMarkKnown && (
+          <Button
+            variant="text"
+            label={t('vocabulary.known.mark')}
+            onPress={onMarkKnown}
+            style={styles.knownButton}
+          />
+        )}
         <StarButton isStarred={card.star !== null} onPress={onToggleStar} />
       </Row>
       <Column isCentered style={{ minHeight: height * FRONT_HEIGHT_RATIO }}>
@@ -72,31 +82,10 @@ export function StudyCard({
   );
 }
 
-/** Shrinks so that no single word is broken across lines. */
-function Headword({ text }: { text: string }): ReactElement {
-  const availableWidth = useWindowDimensions().width - 4 * spacing.gutter;
-  const longestWordLength = Math.max(...text.split(' ').map((part) => part.length));
-  const fontSize = Math.min(
-    TEXT_VARIANTS.headword.fontSize,
-    availableWidth / (longestWordLength * GLYPH_WIDTH_RATIO),
-  );
-  return (
-    <AppText
-      testID="headword"
-      role="heading"
-      variant="headword"
-      allowFontScaling={false}
-      isCentered
-      style={{ fontSize }}
-    >
-      {text}
-    </AppText>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: spacing.gutter, paddingTop: spacing.md, borderRadius: radii.sheet },
   topRow: { marginRight: -spacing.sm, marginBottom: -spacing.md },
+  knownButton: { flexShrink: 1 },
   cover: {
     flexGrow: 1,
     minHeight: 120,

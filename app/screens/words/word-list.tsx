@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -18,11 +18,20 @@ import { WordSheet } from './word-sheet';
 interface WordListProps {
   cards: WordCard[];
   onEndReached?(): void;
+  header?: ReactElement;
   emptyState?: ReactElement;
+  /** Replaces each row's star. */
+  renderAction?(card: WordCard): ReactElement;
 }
 
 /** Words with their stars. Tapping one opens its entry. */
-export function WordList({ cards, onEndReached, emptyState }: WordListProps): ReactElement {
+export function WordList({
+  cards,
+  onEndReached,
+  header,
+  emptyState,
+  renderAction,
+}: WordListProps): ReactElement {
   const starToggle = useStarToggle();
   const [openWordId, setOpenWordId] = useState<string | null>(null);
   return (
@@ -31,13 +40,14 @@ export function WordList({ cards, onEndReached, emptyState }: WordListProps): Re
         data={cards}
         keyExtractor={({ word }) => word.id}
         renderItem={({ item }) => (
-          <WordRow
-            card={item}
-            onOpen={() => setOpenWordId(item.word.id)}
-            onToggleStar={() => starToggle.mutate(item)}
-          />
+          <WordRow card={item} onOpen={() => setOpenWordId(item.word.id)}>
+            {renderAction?.(item) ?? (
+              <StarButton isStarred={item.star !== null} onPress={() => starToggle.mutate(item)} />
+            )}
+          </WordRow>
         )}
         onEndReached={onEndReached}
+        ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
       />
       {openWordId !== null && <WordSheet wordId={openWordId} onClose={() => setOpenWordId(null)} />}
@@ -48,31 +58,33 @@ export function WordList({ cards, onEndReached, emptyState }: WordListProps): Re
 interface WordRowProps {
   card: WordCard;
   onOpen(): void;
-  onToggleStar(): void;
+  children: ReactNode;
 }
 
-function WordRow({ card, onOpen, onToggleStar }: WordRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { word, progress } = card;
+function WordRow({ card, onOpen, children }: WordRowProps): ReactElement {
+  const { word } = card;
   return (
     <Card style={styles.row}>
       <Touchable onPress={onOpen} style={styles.text}>
         <Row gap="sm" isWrapping>
           <AppText variant="subheading">{word.headword}</AppText>
-          {progress?.status === 'mastered' && (
-            <Tag label={t('words.mastered')} color={colors.success} />
-          )}
-          {progress?.status === 'learning' && (
-            <Tag label={t('words.learning')} color={colors.warning} />
-          )}
+          <StatusTag card={card} />
         </Row>
         <AppText variant="caption" color={colors.textSecondary} numberOfLines={1}>
           {word.pos} {word.meaningZh}
         </AppText>
       </Touchable>
-      <StarButton isStarred={card.star !== null} onPress={onToggleStar} />
+      {children}
     </Card>
   );
+}
+
+function StatusTag({ card: { isKnown, progress } }: { card: WordCard }): ReactElement | null {
+  const { t } = useTranslation();
+  if (isKnown) return <Tag label={t('vocabulary.known.tag')} color={colors.accent} />;
+  if (!progress || progress.status === 'new') return null;
+  const color = progress.status === 'mastered' ? colors.success : colors.warning;
+  return <Tag label={t(`words.${progress.status}`)} color={color} />;
 }
 
 const styles = StyleSheet.create({

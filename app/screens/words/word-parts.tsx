@@ -12,6 +12,7 @@ import { Touchable } from '@/components/touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Word } from '@/domain/content/word';
 import { findWordInSentence } from '@/domain/inflection';
+import { getPhonetic } from '@/domain/phonetic';
 import { FINAL_STAGE } from '@/domain/review';
 import type { Pronunciation } from '@/hooks/use-pronunciation';
 
@@ -42,7 +43,7 @@ export function StarButton({
 export function PhoneticButton({ word, pronunciation }: SpokenWordProps): ReactElement {
   const { t } = useTranslation();
   const { accent } = pronunciation;
-  const phonetic = (accent === 'uk' && word.phoneticUk) || word.phoneticUs;
+  const phonetic = getPhonetic(word, accent);
   return (
     <Touchable
       aria-label={t('words.pronounce', { headword: word.headword })}

@@ -76,6 +76,7 @@ function RoundBody({ state, round, isDaily }: RoundProps & { isDaily: boolean })
         isCovered={card.progress !== null && !state.isRevealed}
         onReveal={() => round.revealCard()}
         onToggleStar={() => round.toggleStar()}
+        onMarkKnown={card.isKnown || state.isAnswered ? undefined : () => round.markCardKnown()}
       />
     );
   }

@@ -53,11 +53,34 @@ export function WordsScreen(): ReactElement {
           onPress={() => navigation.navigate('MyWords')}
         />
         <MenuItem
+          icon="barbell"
+          tone="scenarios"
+          title={t('vocabulary.drills.title')}
+          detail={t('vocabulary.drills.hint')}
+          onPress={() => navigation.navigate('DrillList')}
+        />
+        <MenuItem
+          icon="refresh"
+          tone="writing"
+          title={t('vocabulary.mistakes')}
+          detail={t('vocabulary.mistakesHint')}
+          onPress={() => navigation.navigate('Mistakes')}
+        />
+      </Menu>
+      <Menu>
+        <MenuItem
           icon="library"
           tone="listening"
           title={t('words.books')}
           detail={t('words.booksHint')}
           onPress={() => navigation.navigate('BookList')}
+        />
+        <MenuItem
+          icon="checkmark-done"
+          tone="reading"
+          title={t('vocabulary.known.title')}
+          detail={t('vocabulary.known.hint')}
+          onPress={() => navigation.navigate('KnownWords')}
         />
       </Menu>
     </Screen>
