@@ -8,7 +8,7 @@ import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { useStudyPlan } from '@/contexts/account-context';
 import { useSetting, useSettingsStore } from '@/contexts/settings-context';
-import { accentSchema, getDailyQuota } from '@/domain/study-plan';
+import { accentSchema, getDailyQuota, PLAYBACK_SPEEDS } from '@/domain/study-plan';
 import { useCatalog } from '@/hooks/use-catalog';
 import { usePlanChange, useQuotaChange } from '@/hooks/use-study-plan-actions';
 import { useToday } from '@/hooks/use-today';
@@ -80,6 +80,21 @@ export function BookItem(): ReactElement {
       title={t('settings.book')}
       detail={book?.title}
       onPress={() => navigation.navigate('BookList')}
+    />
+  );
+}
+
+export function SpeedItem(): ReactElement {
+  const { t } = useTranslation();
+  const planChange = usePlanChange();
+  return (
+    <ChoiceItem
+      icon="speedometer"
+      tone="stats"
+      title={t('settings.speed')}
+      choices={PLAYBACK_SPEEDS.map((value) => ({ value, label: `${value}×` }))}
+      value={useStudyPlan().speed}
+      onChange={(speed) => planChange.mutate({ speed })}
     />
   );
 }

@@ -1,0 +1,3 @@
+import { StudyPlanScreen } from './study-plan-screen';
+
+export const planScreens = { StudyPlan: StudyPlanScreen };

@@ -1,0 +1,32 @@
+export const plan = {
+  title: '学习计划',
+  wordsLeft: '未学单词',
+  daysLeft: '还需天数',
+  progress: '计划进度',
+  settingsSection: '我的计划',
+  stage: '学习阶段',
+  goal: '学习目标',
+  notSet: '未设置',
+  exam: {
+    date: '考试日期',
+    dateHint: '选填，设置后显示倒计时',
+    remove: '清除考试日期',
+    countdown: '天后考试',
+    today: '今天考试，祝你顺利！',
+    past: '考试日期已过，可以在下面设置下一场。',
+    finished: '今天之后就没有新词了，坚持复习就好。',
+    onTrack: '进度没问题：每天 {{quota}} 个就能在考前学完。',
+    behind: '想在考前学完，每天需要学 {{quota}} 个新词。',
+    unreachable: '每天 {{quota}} 个也来不及学完。可以标记已经认识的词，或换一本薄一些的词书。',
+    applyQuota: '明天起每天学 {{quota}} 个',
+  },
+  suggestion: {
+    kinds: { listening: '听力', reading: '阅读', scenario: '情景口语' },
+    reasons: {
+      level: '今日推荐',
+      weaker: '补一补弱项',
+      retry: '再练一次，刷新成绩',
+      goal: '离目标更近一步',
+    },
+  },
+};
