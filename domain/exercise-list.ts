@@ -5,6 +5,9 @@ const FILTER_FIELDS = ['level', 'examType', 'edition', 'year'] as const;
 export type FilterField = (typeof FILTER_FIELDS)[number];
 export type FilterValue = string | number;
 
+/** An exercise, or a writing task, which has no level or edition. */
+export type Filterable = Partial<Pick<Exercise, FilterField>>;
+
 /** An absent field matches every exercise. */
 export type ExerciseFilter = Partial<Record<FilterField, FilterValue>>;
 
@@ -20,7 +23,10 @@ function compareValues(first: FilterValue, second: FilterValue): number {
   return Number(first > second) - Number(first < second);
 }
 
-export function filterExercises(exercises: Exercise[], filter: ExerciseFilter): Exercise[] {
+export function filterExercises<Item extends Filterable>(
+  exercises: Item[],
+  filter: ExerciseFilter,
+): Item[] {
   const activeFields = FILTER_FIELDS.filter((field) => filter[field] !== undefined);
   return exercises.filter((exercise) =>
     activeFields.every((field) => exercise[field] === filter[field]),
@@ -28,7 +34,7 @@ export function filterExercises(exercises: Exercise[], filter: ExerciseFilter): 
 }
 
 /** Returns the distinct values of `field`: years descending, other fields ascending. */
-export function listFilterValues(exercises: Exercise[], field: FilterField): FilterValue[] {
+export function listFilterValues(exercises: Filterable[], field: FilterField): FilterValue[] {
   const values = [...new Set(exercises.flatMap((exercise) => exercise[field] ?? []))];
   values.sort(compareValues);
   return field === 'year' ? values.reverse() : values;

@@ -1,13 +1,15 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Chip, ChipGroup, type Choice } from '@/components/chip';
 import { ChoiceSheet } from '@/components/choice-sheet';
+import { EmptyState } from '@/components/empty-state';
 import { Row } from '@/components/layout';
-import type { Exercise, ExerciseKind } from '@/domain/content/exercise';
+import type { Tone } from '@/constants/theme';
+import type { ExerciseKind } from '@/domain/content/exercise';
 import {
   type ExerciseFilter,
+  type Filterable,
   type FilterField,
   type FilterValue,
   listFilterValues,
@@ -16,55 +18,65 @@ import {
 import { getLevelLabel } from './exercise-labels';
 
 interface FilterProps {
-  kind: ExerciseKind;
-  exercises: Exercise[];
+  tone: Tone;
+  /** The unfiltered list. */
+  items: Filterable[];
   filter: ExerciseFilter;
   onChange(filter: ExerciseFilter): void;
 }
 
-/** Returns "All", followed by each value that `field` has in `exercises`. */
+/** Returns "All", followed by each value that `field` has in `items`. */
 function useFilterChoices(
-  { kind, exercises }: FilterProps,
+  items: Filterable[],
   field: FilterField,
+  getLabel: (value: FilterValue) => string = String,
 ): Choice<FilterValue | undefined>[] {
   const { t } = useTranslation();
-  const values = useMemo(() => listFilterValues(exercises, field), [exercises, field]);
-  const getLabel = (value: FilterValue): string =>
-    field === 'level' ? getLevelLabel(t, kind, Number(value)) : String(value);
+  const values = useMemo(() => listFilterValues(items, field), [items, field]);
   return [
     { value: undefined, label: t('common.all') },
     ...values.map((value) => ({ value, label: getLabel(value) })),
   ];
 }
 
-export function ExerciseFilters(props: FilterProps): ReactElement {
-  const { kind, filter, onChange } = props;
+export function LevelFilter({
+  tone,
+  items,
+  filter,
+  onChange,
+}: FilterProps & { tone: ExerciseKind }): ReactElement {
+  const { t } = useTranslation();
   return (
-    <View>
-      <ChipGroup
-        tone={kind}
-        choices={useFilterChoices(props, 'level')}
-        value={filter.level}
-        onChange={(level) => onChange({ ...filter, level })}
-      />
-      <Row gap="sm" isWrapping>
-        <FilterMenu {...props} field="edition" />
-        <FilterMenu {...props} field="examType" />
-        <FilterMenu {...props} field="year" />
-      </Row>
-    </View>
+    <ChipGroup
+      tone={tone}
+      choices={useFilterChoices(items, 'level', (level) => getLevelLabel(t, tone, Number(level)))}
+      value={filter.level}
+      onChange={(level) => onChange({ ...filter, level })}
+    />
   );
 }
 
-/** Renders nothing when no exercise has a value for `field`. */
+/** A menu for each of edition, exam type and year that some item has. */
+export function FilterMenus(props: FilterProps): ReactElement {
+  return (
+    <Row gap="sm" isWrapping>
+      <FilterMenu {...props} field="edition" />
+      <FilterMenu {...props} field="examType" />
+      <FilterMenu {...props} field="year" />
+    </Row>
+  );
+}
+
 function FilterMenu({
   field,
-  ...props
+  tone,
+  items,
+  filter,
+  onChange,
 }: FilterProps & { field: Exclude<FilterField, 'level'> }): ReactElement | null {
   const { t } = useTranslation();
-  const { kind, filter, onChange } = props;
   const [isOpen, setIsOpen] = useState(false);
-  const choices = useFilterChoices(props, field);
+  const choices = useFilterChoices(items, field);
   const title = t(`exercises.filters.${field}`);
   const value = filter[field];
   if (choices.length === 1) return null;
@@ -72,7 +84,7 @@ function FilterMenu({
   return (
     <>
       <Chip
-        tone={kind}
+        tone={tone}
         icon="chevron-down"
         label={String(value ?? title)}
         isSelected={value !== undefined}
@@ -88,5 +100,21 @@ function FilterMenu({
         />
       )}
     </>
+  );
+}
+
+export function NoMatchState({
+  tone,
+  onChange,
+}: Pick<FilterProps, 'tone' | 'onChange'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="search"
+      tone={tone}
+      title={t('exercises.noMatchTitle')}
+      hint={t('exercises.noMatchHint')}
+      action={{ label: t('exercises.clearFilters'), onPress: () => onChange({}) }}
+    />
   );
 }

@@ -20,6 +20,22 @@ export function getLevelLabel(t: TFunction, kind: ExerciseKind, level: number): 
   return t(`exercises.levels.${kind}`, { returnObjects: true })[level - 1] ?? String(level);
 }
 
+/** Labels an item as a past paper or as practice, with its year. */
+export function OriginTag({
+  item,
+}: {
+  item: Pick<Exercise, 'year' | 'isPastPaper'>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const origin = t(item.isPastPaper ? 'exercises.pastPaper' : 'exercises.practice');
+  return (
+    <Tag
+      label={item.year === null ? origin : `${item.year} ${origin}`}
+      color={item.isPastPaper ? colors.warning : undefined}
+    />
+  );
+}
+
 interface ExerciseTagsProps {
   exercise: Exercise;
   /** Further tags. */
@@ -28,8 +44,7 @@ interface ExerciseTagsProps {
 
 export function ExerciseTags({ exercise, children }: ExerciseTagsProps): ReactElement {
   const { t } = useTranslation();
-  const { kind, edition, examType, level, year, isPastPaper } = exercise;
-  const origin = t(isPastPaper ? 'exercises.pastPaper' : 'exercises.practice');
+  const { kind, edition, examType, level } = exercise;
   return (
     <Row gap="xs" isWrapping>
       <Tag
@@ -37,10 +52,7 @@ export function ExerciseTags({ exercise, children }: ExerciseTagsProps): ReactEl
         color={KIND_COLORS[kind]}
       />
       <Tag label={getLevelLabel(t, kind, level)} />
-      <Tag
-        label={year === null ? origin : `${year} ${origin}`}
-        color={isPastPaper ? colors.warning : undefined}
-      />
+      <OriginTag item={exercise} />
       {children}
     </Row>
   );

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
 import { BackHeader } from '@/components/headers';
 import { IconButton } from '@/components/icon-button';
 import { Column } from '@/components/layout';
@@ -26,7 +26,7 @@ import type { ScoreSummary } from '@/services/exercises/score-service';
 
 import { OfflineNotice } from '../offline-notice';
 import { ExerciseCard } from './exercise-card';
-import { ExerciseFilters } from './exercise-filters';
+import { FilterMenus, LevelFilter, NoMatchState } from './exercise-filters';
 import { KIND_COLORS, KIND_ICONS } from './exercise-labels';
 
 export function ListeningListScreen(): ReactElement {
@@ -82,10 +82,14 @@ function FilteredList({ kind, exercises, summary }: FilteredListProps): ReactEle
   const { data: bestScores } = useBestScores();
   const { data: familiarHeadwords } = useFamiliarHeadwords();
   const isLocked = usePremiumLock();
+  const filterProps = { tone: kind, items: exercises, filter, onChange: setFilter };
 
   return (
     <>
-      <ExerciseFilters kind={kind} exercises={exercises} filter={filter} onChange={setFilter} />
+      <View>
+        <LevelFilter {...filterProps} />
+        <FilterMenus {...filterProps} />
+      </View>
       <List
         // A new filter starts at the top.
         key={JSON.stringify(filter)}
@@ -110,15 +114,7 @@ function FilteredList({ kind, exercises, summary }: FilteredListProps): ReactEle
             )}
           </Column>
         }
-        ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            tone={kind}
-            title={t('exercises.noMatchTitle')}
-            hint={t('exercises.noMatchHint')}
-            action={{ label: t('exercises.clearFilters'), onPress: () => setFilter({}) }}
-          />
-        }
+        ListEmptyComponent={<NoMatchState {...filterProps} />}
       />
     </>
   );
