@@ -6,7 +6,7 @@ import { createVoiceRecorder, type VoiceRecorder } from '@/services/device/voice
 export function createPreviewVoiceRecorder(): VoiceRecorder {
   const BrowserRecorder = Reflect.get(AudioModule, 'AudioRecorderWeb');
   return createVoiceRecorder({
-    createRecorder: (options) => Object.assign(new BrowserRecorder(options), { release() {} }),
+    createRecorder: (options) => new BrowserRecorder(options),
     deleteRecording: (uri) => URL.revokeObjectURL(uri),
   });
 }

@@ -1,0 +1,36 @@
+export const scenarios = {
+  title: 'Scenarios',
+  tileHint: 'Speak a dialogue',
+  doneCount: '{{count}} dialogues done',
+  doneCount_one: '{{count}} dialogue done',
+  progress: '{{doneCount}} of {{totalCount}} dialogues done',
+  levels: { basic: 'Basic', advanced: 'Advanced' },
+  done: 'Done',
+  emptyTitle: 'No scenarios yet',
+  emptyHint: 'New dialogues will appear here.',
+  lineProgress: 'Dialogue progress',
+  hideTranslation: 'Hide the Chinese',
+  showTranslation: 'Show the Chinese',
+  playLine: 'Play: {{text}}',
+  yourLine: 'Your line',
+  myTurn: 'My turn',
+  recordAgain: 'Record again',
+  stopRecording: 'Stop recording',
+  recording: 'Recording {{duration}}',
+  inputLevel: 'Microphone level',
+  playModel: 'Hear model',
+  playRecording: 'Hear myself',
+  nextLine: 'Next line',
+  finish: 'Finish dialogue',
+  microphoneHint:
+    'Oriole records your line so that you can compare it with the model. Recordings stay on this phone and are deleted afterwards.',
+  doneTitle: 'Dialogue complete',
+  doneHint: 'You spoke every line. Your recordings have been deleted.',
+  practiseAgain: 'Practise again',
+  tryAdvanced: 'Try the advanced dialogue',
+  moreScenarios: 'More scenarios',
+};
+
+export const scenarioErrors = {
+  'recording-too-short': 'That was too short. Read the whole line, then stop.',
+};

@@ -1,0 +1,36 @@
+export const scenarios = {
+  title: '情景口语',
+  tileHint: '开口练对话',
+  doneCount: '已完成 {{count}} 段对话',
+  doneCount_one: '已完成 {{count}} 段对话',
+  progress: '已完成 {{doneCount}} / {{totalCount}} 段对话',
+  levels: { basic: '基础', advanced: '进阶' },
+  done: '已完成',
+  emptyTitle: '还没有情景对话',
+  emptyHint: '新的对话上线后会出现在这里',
+  lineProgress: '对话进度',
+  hideTranslation: '隐藏中文',
+  showTranslation: '显示中文',
+  playLine: '播放：{{text}}',
+  yourLine: '读这一句',
+  myTurn: '轮到我了',
+  recordAgain: '再录一次',
+  stopRecording: '结束录音',
+  recording: '录音中 {{duration}}',
+  inputLevel: '麦克风音量',
+  playModel: '听示范',
+  playRecording: '听自己',
+  nextLine: '下一句',
+  finish: '完成对话',
+  microphoneHint:
+    '跟读要用麦克风录下你的声音，再放给你和示范对比。录音只留在这台手机上，练完就会删除。',
+  doneTitle: '对话完成',
+  doneHint: '每一句都开口说过了，录音已从手机上删除。',
+  practiseAgain: '再练一遍',
+  tryAdvanced: '挑战进阶对话',
+  moreScenarios: '练其他情景',
+};
+
+export const scenarioErrors = {
+  'recording-too-short': '录音太短了，请读完整句再结束录音。',
+};
