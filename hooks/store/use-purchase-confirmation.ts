@@ -1,0 +1,94 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '@/contexts/account-context';
+import { useIsForeground, useIsOnline } from '@/contexts/dependencies-context';
+import { useOverlays } from '@/contexts/overlay-context';
+import type { PaymentProgress, PurchaseResult } from '@/domain/purchase';
+import {
+  type Confirmation,
+  confirmUnfinishedPurchases,
+  hasPaidOutcome,
+} from '@/services/store/purchase-service';
+
+import { type Action, useErrorToast } from '../use-action';
+
+interface ConfirmationCallbacks {
+  onSuccess?(confirmations: Confirmation[]): void;
+  onError?(error: Error): void;
+}
+
+type ConfirmationAction = Action<void, Confirmation[]>;
+
+function usePurchaseConfirmation(callbacks: ConfirmationCallbacks = {}): ConfirmationAction {
+  const account = useAccount();
+  return useMutation({
+    mutationFn: () => confirmUnfinishedPurchases(account),
+    // Mutations of one scope run in series, so that no purchase is finished twice.
+    scope: { id: 'purchaseConfirmation' },
+    ...callbacks,
+  });
+}
+
+/**
+ * Confirms unfinished purchases at start, on reconnecting, on returning to the foreground and on
+ * each store update. After a failure the purchase stays unfinished, and the next of these retries.
+ */
+export function usePurchaseRecovery(): void {
+  const { t } = useTranslation();
+  const { billing } = useAccount();
+  const { showToast } = useOverlays();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const { mutate: confirmPurchases } = usePurchaseConfirmation({
+    onSuccess: (confirmations) => {
+      if (hasPaidOutcome(confirmations)) showToast({ text: t('store.purchaseConfirmed') });
+    },
+  });
+
+  useEffect(() => {
+    if (!billing || !isOnline || !isForeground) return;
+    confirmPurchases();
+    return billing.subscribe(() => confirmPurchases());
+  }, [billing, isOnline, isForeground, confirmPurchases]);
+}
+
+/** The Restore button: confirms unfinished purchases and always reports the result. */
+export function usePurchaseRestore(): ConfirmationAction {
+  const { t } = useTranslation();
+  const { showToast } = useOverlays();
+  return usePurchaseConfirmation({
+    onSuccess: (confirmations) =>
+      showToast({
+        text: t(
+          hasPaidOutcome(confirmations) ? 'store.purchaseConfirmed' : 'store.nothingToRestore',
+        ),
+      }),
+    onError: useErrorToast(),
+  });
+}
+
+function getProgress({ data, isError }: ConfirmationAction, orderId: string): PaymentProgress {
+  if (isError) return 'unconfirmed';
+  const outcome = data?.find((confirmation) => confirmation.orderId === orderId)?.outcome;
+  if (outcome === 'refused' || outcome === 'revoked') return 'failed';
+  // After `paid`, the progress stays `confirming` until the order document arrives.
+  return outcome === 'pending' ? 'pending' : 'confirming';
+}
+
+/** Confirms the payment of `orderId` if the payment sheet's `result` was `success`. */
+export function usePaymentProgress(
+  orderId: string,
+  result?: PurchaseResult,
+): { progress: PaymentProgress; retry(): void } {
+  const confirmation = usePurchaseConfirmation();
+  const { mutate: confirmPurchases } = confirmation;
+  useEffect(() => {
+    if (result === 'success') confirmPurchases();
+  }, [result, confirmPurchases]);
+
+  const retry = (): void => confirmPurchases();
+  if (result === 'success') return { progress: getProgress(confirmation, orderId), retry };
+  return { progress: result === 'failed' ? 'failed' : 'pending', retry };
+}

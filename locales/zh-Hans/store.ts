@@ -1,0 +1,58 @@
+export const store = {
+  title: '会员与课时',
+  benefits: {
+    books: '解锁全部词书',
+    exercises: '解锁全部听力与阅读',
+    sessions: '每月 {{count}} 节外教课',
+  },
+  memberUntil: '会员有效期至 {{date}}',
+  memberExpired: '会员已于 {{date}} 到期',
+  includedSessions: '{{date}}前还可上 {{count}} 节外教课',
+  products: { member_month: '月度会员', member_year: '年度会员', credits_5: '5 节外教课' },
+  plans: { member_month: '月度会员', member_year: '年度会员' },
+  oneMonth: '1 个月',
+  monthlyPrice: '约 {{price}} / 月',
+  saving: '省 {{percent}}%',
+  creditsHint: '长期有效 · 现有 {{count}} 节',
+  pay: '支付 {{price}}',
+  noRenewal: '到期不自动续费',
+  extendsMembership: '在现有会员期后顺延，到期不自动续费',
+  oneTimePurchase: '一次性购买，不会再次扣款',
+  restore: '恢复购买',
+  nothingToRestore: '没有需要恢复的购买，账号已是最新状态。',
+  purchaseConfirmed: '购买已确认到账。',
+  paymentCancelled: '已取消支付，没有扣款。',
+  orders: '订单记录',
+  noOrdersTitle: '还没有订单',
+  noOrdersHint: '购买的会员和课时会显示在这里。',
+  seePlans: '看看会员与课时',
+  order: '订单详情',
+  orderFields: { product: '商品', amount: '金额', createdAt: '下单时间', tradeNo: '商店交易号' },
+  creditBalance: '现有课时 {{count}} 节',
+  carryOn: '继续',
+  checkAgain: '重新查询',
+  backToStore: '返回商店',
+  states: {
+    confirming: { title: '正在确认支付', hint: '正在向应用商店核对，通常只要几秒钟。' },
+    unconfirmed: {
+      title: '暂时无法确认',
+      hint: '还没有得到应用商店的答复。请不要重复支付，每次打开莺语都会自动查询。',
+    },
+    pending: {
+      title: '等待支付',
+      hint: '订单将在下单 {{minutes}} 分钟后关闭。如果家长稍后才批准，购买仍会自动到账。',
+    },
+    paid: { title: '支付成功', hint: '谢谢！购买的内容现在就能使用。' },
+    failed: { title: '支付失败', hint: '应用商店没有确认这笔付款。如果已经扣款，请点“恢复购买”。' },
+    closed: {
+      title: '订单已关闭',
+      hint: '订单没有在 {{minutes}} 分钟内完成支付。如果之后付款成功，购买仍会自动到账。',
+    },
+    refunded: { title: '已退款', hint: '应用商店已退还这笔款项，未使用的部分已收回。' },
+  },
+};
+
+export const storeErrors = {
+  'purchases-unavailable': '暂时无法购买。',
+  'store-unavailable': '应用商店暂时没有响应，请稍后再试。',
+};
