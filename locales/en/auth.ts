@@ -7,6 +7,15 @@ export const auth = {
   invalidPhone: 'Enter a valid mobile number.',
   invalidEmail: 'Enter a valid e-mail address.',
   requestCode: 'Send code',
+  consent: {
+    label: 'Agree to the Terms of Use and Privacy Policy',
+    text: 'I have read and agree to the <terms>Terms of Use</terms> and <privacy>Privacy Policy</privacy>. Under 14? A parent or guardian must agree for you.',
+    title: 'Before you sign in',
+    message:
+      'Do you agree to the Terms of Use and Privacy Policy? If you are under 14, ask a parent or guardian to read them and agree for you.',
+    agree: 'Agree and continue',
+    decline: 'Not now',
+  },
   newAccountHint: 'Your first sign-in creates your account',
   codeTitle: 'Enter your code',
   codeSentTo: 'We sent a 6-digit code to',

@@ -7,6 +7,15 @@ export const auth = {
   invalidPhone: '请输入有效的手机号。',
   invalidEmail: '请输入有效的邮箱地址。',
   requestCode: '获取验证码',
+  consent: {
+    label: '同意用户协议和隐私政策',
+    text: '我已阅读并同意<terms>《用户协议》</terms>和<privacy>《隐私政策》</privacy>。未满 14 岁请由家长阅读并同意。',
+    title: '登录之前',
+    message:
+      '你是否同意《用户协议》和《隐私政策》？如果你未满 14 岁，请让家长或其他监护人阅读后同意。',
+    agree: '同意并继续',
+    decline: '暂不同意',
+  },
   newAccountHint: '首次登录将自动创建账号',
   codeTitle: '输入验证码',
   codeSentTo: '6 位验证码已发送至',

@@ -4,6 +4,7 @@ import { waitForCode } from './inbox';
 export async function requestCodeByEmail(app: RunningApp, address: string) {
   await app.pressTab('E-mail');
   await app.typeText(/^E-mail address/, address);
+  await app.pressCheckbox(/^Agree to/);
   await app.pressButton('Send code');
 }
 

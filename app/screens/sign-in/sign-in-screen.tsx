@@ -11,6 +11,7 @@ import { Logo } from '@/components/logo';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { colors, spacing } from '@/constants/theme';
+import { useOverlays } from '@/contexts/overlay-context';
 import { useSettingsStore } from '@/contexts/settings-context';
 import { useContactForm } from '@/hooks/use-contact-form';
 import { useLanguage } from '@/hooks/use-language';
@@ -18,17 +19,30 @@ import { useCodeRequest } from '@/hooks/use-sign-in';
 import { getErrorMessage } from '@/locales/error-message';
 import { LANGUAGE_NAMES } from '@/locales/i18n';
 
+import { ConsentField } from './consent-field';
 import { ContactField } from './contact-field';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { showDialog } = useOverlays();
   const form = useContactForm();
   const codeRequest = useCodeRequest();
   const [invalidText, setInvalidText] = useState<string | null>(null);
+  const [hasConsent, setHasConsent] = useState(false);
 
-  const handleSubmit = (): void => {
+  const requestConsent = (): Promise<boolean> =>
+    showDialog({
+      title: t('auth.consent.title'),
+      message: t('auth.consent.message'),
+      confirmLabel: t('auth.consent.agree'),
+      cancelLabel: t('auth.consent.decline'),
+    });
+
+  const handleSubmit = async (): Promise<void> => {
     if (form.contact === null) return setInvalidText(form.text);
+    if (!hasConsent && !(await requestConsent())) return;
+    setHasConsent(true);
     codeRequest.mutate(form.contact, {
       onSuccess: (sentCode) => navigation.navigate('Code', sentCode),
     });
@@ -57,6 +71,7 @@ export function SignInScreen(): ReactElement {
       />
       <ContactField form={form} errorText={getErrorText()} onSubmit={handleSubmit} />
       <Button label={t('auth.requestCode')} isBusy={codeRequest.isPending} onPress={handleSubmit} />
+      <ConsentField hasConsent={hasConsent} onChange={setHasConsent} />
       <Spacer />
       <Spacer />
       <AppText variant="caption" color={colors.textSecondary} isCentered>

@@ -15,6 +15,8 @@ test('sign-in', async ({ phone }) => {
 
   await phone.setOffline(true);
   await phone.pressButton(t('auth.requestCode'));
+  await phone.captureScreen('sign-in', 'consent');
+  await phone.pressButton(t('auth.consent.agree'));
   await phone.captureScreen('sign-in', 'offline');
 
   await phone.typeText(t('auth.fields.phone'), '138 0013');

@@ -8,6 +8,8 @@ import { createLearner, type LearnerOptions } from '@/test/support/learners';
 const SCREENSHOT_DIRECTORY = 'dist/screenshots';
 /** Lets entrance animations finish before a picture is taken. */
 const ANIMATION_MS = 800;
+/** Phones below this height have a plain status bar and no home indicator. */
+const MIN_NOTCHED_HEIGHT = 700;
 
 /** The app in the browser preview, driven as a user would drive it. */
 export class Phone {
@@ -38,6 +40,7 @@ export class Phone {
     await this.page.goto('/');
     await this.pressTab(this.t('auth.email'));
     await this.typeText(this.t('auth.fields.email'), address);
+    await this.getControl('checkbox', this.t('auth.consent.label')).tap();
     await this.pressButton(this.t('auth.requestCode'));
     await this.expectText(this.t('auth.codeSentTo'));
   }
@@ -67,10 +70,19 @@ export class Phone {
   }
 }
 
+async function emulateSafeAreas(page: Page): Promise<void> {
+  const hasNotch = (page.viewportSize()?.height ?? 0) >= MIN_NOTCHED_HEIGHT;
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: hasNotch ? { top: 47, bottom: 34 } : { top: 20 },
+  });
+}
+
 export const test = baseTest.extend<{ phone: Phone }>({
   phone: async ({ page, locale }, runTest) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
+    await emulateSafeAreas(page);
     await runTest(new Phone(page, locale === 'zh-CN' ? 'zh-Hans' : 'en'));
     expect(pageErrors).toEqual([]);
   },

@@ -1,0 +1,3 @@
+import { LegalScreen } from './legal-screen';
+
+export const legalScreens = { Legal: LegalScreen };
