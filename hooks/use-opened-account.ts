@@ -1,24 +1,31 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { signOut } from 'firebase/auth';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useDependencies } from '@/contexts/dependencies-context';
 import type { QueryState } from '@/domain/query-state';
 import { type Account, openAccount } from '@/services/account';
+import { closeAccount } from '@/services/account-removal-service';
 import { watchProfileAndWallet } from '@/services/profile-service';
 
-/** Opens the user's database and keeps it in sync with the server until unmounting. */
+import { useErrorToast } from './use-action';
+
+/**
+ * Opens the user's database and keeps it in sync with the server until unmounting.
+ * When the account is deleted, on this phone or another, it signs out and erases the local data.
+ */
 export function useOpenedAccount(uid: string): QueryState<Account> {
   const dependencies = useDependencies();
   const queryClient = useQueryClient();
   const [account, setAccount] = useState<Account>();
   const [error, setError] = useState<Error | null>(null);
+  const showErrorToast = useErrorToast();
+  const close = useEffectEvent((opened: Account) => closeAccount(opened).catch(showErrorToast));
 
   useEffect(() => {
     if (error) return;
     const opening = openAccount(dependencies, uid);
     opening.then(setAccount, setError);
-    return () => void opening.then((opened) => opened.close(), setError);
+    return () => void opening.then((opened) => close(opened), setError);
   }, [dependencies, uid, error]);
 
   useEffect(() => {
@@ -31,7 +38,7 @@ export function useOpenedAccount(uid: string): QueryState<Account> {
     });
     const unsubscribeProfile = watchProfileAndWallet(
       account,
-      () => void signOut(account.firebase.auth),
+      () => void account.signOut('deleted'),
     );
     account.sync.start();
     return () => {

@@ -1,0 +1,3 @@
+import { DeleteAccountScreen } from './delete-account-screen';
+
+export const accountScreens = { DeleteAccount: DeleteAccountScreen };

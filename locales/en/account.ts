@@ -1,0 +1,28 @@
+export const account = {
+  title: 'Delete account',
+  heading: "This can't be undone",
+  hint: 'You are deleting the account for {{contact}}.',
+  lossesHeading: 'What you will lose',
+  membership: 'Membership until {{date}}',
+  credits: '{{count}} session credits',
+  credits_one: '1 session credit',
+  notRefunded: 'Lost without a refund',
+  learner: {
+    records: 'All your study records',
+    recordsHint: 'Words, check-ins, scores, drafts and downloads',
+    sessions: 'Your tutor sessions',
+    sessionsHint: 'Bookings are cancelled. Chats and feedback are deleted.',
+  },
+  tutor: {
+    records: 'Your tutor card and availability',
+    recordsHint: 'Learners can no longer find or book you',
+    sessions: 'Your sessions',
+    sessionsHint: 'Bookings are cancelled and the learners refunded. Chats are deleted.',
+  },
+  delete: 'Delete my account',
+  keep: 'Keep my account',
+  confirmTitle: 'Delete your account for good?',
+  confirmMessage: 'Signing in again later starts a new, empty account.',
+  confirm: 'Delete for good',
+  deleted: 'Your account has been deleted.',
+};

@@ -1,0 +1,27 @@
+export const account = {
+  title: '注销账号',
+  heading: '注销后无法恢复',
+  hint: '即将注销的账号：{{contact}}',
+  lossesHeading: '你将失去',
+  membership: '有效期至 {{date}} 的会员',
+  credits: '{{count}} 节外教课时',
+  notRefunded: '注销账号不会退还费用',
+  learner: {
+    records: '全部学习记录',
+    recordsHint: '单词进度、打卡、成绩、草稿和下载',
+    sessions: '你的外教课',
+    sessionsHint: '已预约的课程将取消，聊天和反馈将删除',
+  },
+  tutor: {
+    records: '你的外教名片和可约时间',
+    recordsHint: '学员将无法再找到或预约你',
+    sessions: '你的课程',
+    sessionsHint: '已预约的课程将取消并向学员退回课时，聊天将删除',
+  },
+  delete: '注销我的账号',
+  keep: '保留账号',
+  confirmTitle: '确定永久注销？',
+  confirmMessage: '以后再登录，会得到一个全新的空账号。',
+  confirm: '永久注销',
+  deleted: '账号已注销。',
+};
