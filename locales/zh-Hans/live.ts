@@ -77,7 +77,7 @@ export const live = {
     missedTitle: '这节课没上成',
     cancelledTitle: '课程已取消',
     learner: {
-      completed: '辛苦了！外教写好反馈后，会显示在课程详情里。',
+      completed: '辛苦了！外教的反馈会显示在课程详情里。',
       tutorAbsent: '抱歉，外教没能到场，课时已退还给你。',
       learnerAbsent: '你没有按时进入教室，这节课的课时已扣除。',
       cancelled: '这节课已取消，课时是否退还请看课程详情。',

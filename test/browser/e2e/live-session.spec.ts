@@ -1,0 +1,91 @@
+import { expect } from '@playwright/test';
+import { minutesToMilliseconds } from 'date-fns';
+import { randomInt } from 'node:crypto';
+
+import { withTutorsListedFirst } from '@/test/support/tutor-hub';
+import { createSlot, createTutor } from '@/test/support/tutoring';
+
+import { Phone, test as phoneTest } from '../support/phone';
+
+const test = phoneTest.extend<{ tutorPhone: Phone }>({
+  tutorPhone: async ({ browser }, runTest) => {
+    const context = await browser.newContext();
+    await runTest(new Phone(await context.newPage(), 'en'));
+    await context.close();
+  },
+});
+
+async function sendMessage(phone: Phone, body: string) {
+  await phone.typeText('Message', body);
+  await phone.pressButton(/^Send$/);
+}
+
+function countPlayingVideos({ page }: Phone) {
+  return page
+    .locator('video')
+    .evaluateAll(
+      (videos: HTMLVideoElement[]) => videos.filter(({ currentTime }) => currentTime > 0).length,
+    );
+}
+
+test('a learner and a tutor go from booking through a call to feedback', async ({
+  phone: learnerPhone,
+  tutorPhone,
+}) => {
+  const tutorName = `Olivia ${randomInt(100_000)}`;
+  const tutor = await createTutor({ name: tutorName });
+  await Promise.all([
+    learnerPhone.signInAsLearner({ wallet: { credits: 1 } }),
+    tutorPhone.signIn(tutor.contact),
+  ]);
+
+  await test.step('booking', async () => {
+    await createSlot(tutor, { startsInMs: minutesToMilliseconds(4) });
+    await withTutorsListedFirst([tutor], async () => {
+      await learnerPhone.pressTab('Tutors');
+      await learnerPhone.pressButton(`Book ${tutorName},`);
+    });
+    await learnerPhone.pressButton('Confirm booking');
+  });
+
+  await test.step('joining', async () => {
+    await learnerPhone.expectText('Session booked');
+    await learnerPhone.pressButton('Join session');
+    await learnerPhone.expectText(`Waiting for ${tutorName} to join`);
+    await tutorPhone.pressButton('Join session');
+    for (const phone of [learnerPhone, tutorPhone]) {
+      await phone.expectText(/^Connected$/);
+      await expect.poll(() => countPlayingVideos(phone)).toBe(2);
+    }
+  });
+
+  await test.step('chat', async () => {
+    await learnerPhone.pressButton('Chat');
+    await sendMessage(learnerPhone, 'How do you say 靠窗?');
+    await tutorPhone.pressButton('Chat, 1 unread');
+    await tutorPhone.expectText('How do you say 靠窗?');
+    await sendMessage(tutorPhone, 'A window seat');
+    await learnerPhone.expectText('A window seat');
+  });
+
+  await test.step('hang-up', async () => {
+    await learnerPhone.pressButton('Close chat');
+    await learnerPhone.pressButton('Hang up');
+    await learnerPhone.pressButton('End session');
+    await learnerPhone.pressButton('View session');
+    await learnerPhone.expectText("Your tutor hasn't written feedback yet.");
+  });
+
+  await test.step('feedback', async () => {
+    await tutorPhone.pressButton('Write feedback');
+    await tutorPhone.pressRadio('Fluency 4 out of 5');
+    await tutorPhone.pressRadio('Pronunciation 3 out of 5');
+    await tutorPhone.pressRadio('Vocabulary 5 out of 5');
+    await tutorPhone.typeText('Comment', 'Clear and confident.');
+    await tutorPhone.pressButton('Send feedback');
+
+    await learnerPhone.expectText('Clear and confident.');
+    await expect(learnerPhone.page.getByLabel('Fluency 4 out of 5')).toBeVisible();
+    await learnerPhone.expectText('A window seat');
+  });
+});
