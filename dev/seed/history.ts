@@ -81,7 +81,7 @@ async function readDetail<T>(firestore: Firestore, path: string, schema: z.ZodTy
   return schema.parse((await firestore.doc(`${path}/${DETAIL_DOCUMENT_ID}`).get()).data());
 }
 
-/** Answers some free exercises, with every fifth question wrong. */
+/** Answers some free exercises, with every seventh question wrong. */
 async function simulateAttempts(firestore: Firestore, now: number): Promise<UserRecords> {
   const { docs } = await firestore
     .collection('exercises')
@@ -100,7 +100,7 @@ async function simulateAttempts(firestore: Firestore, now: number): Promise<User
     );
     const choices = questions.map(({ id, order, answerIndex, options }) => [
       id,
-      (index + order) % 5 === 0 ? (answerIndex + 1) % options.length : answerIndex,
+      (index * 3 + order) % 7 === 0 ? (answerIndex + 1) % options.length : answerIndex,
     ]);
     const { answers, score, wrongIds } = gradeChoices(questions, Object.fromEntries(choices));
     const createdAt = subDays(now, index + 1).getTime();

@@ -20,7 +20,6 @@ export const settings = {
   speed: 'Listening speed',
   downloads: 'Downloads',
   noDownloads: 'No audio on this phone',
-  documents: { help: 'Help', privacy: 'Privacy policy', terms: 'Terms of use' },
   deleteAccount: 'Delete account',
   version: 'Oriole {{version}}',
   sync: {

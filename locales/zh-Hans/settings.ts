@@ -20,7 +20,6 @@ export const settings = {
   speed: '听力语速',
   downloads: '已下载的音频',
   noDownloads: '还没有下载',
-  documents: { help: '使用帮助', privacy: '隐私政策', terms: '用户协议' },
   deleteAccount: '注销账号',
   version: '莺语 {{version}}',
   sync: {

@@ -7,16 +7,14 @@ import { FEEDBACK_FORM } from './tutoring';
 export async function seedRatings(learnerId: string, ratings: [number, number, number][]) {
   for (const [index, [fluency, pronunciation, vocabulary]] of ratings.entries()) {
     const createdAt = subWeeks(Date.now(), ratings.length - index).getTime();
-    await adminFirestore
-      .collection('feedback')
-      .add({
-        ...FEEDBACK_FORM,
-        fluency,
-        pronunciation,
-        vocabulary,
-        learnerId,
-        tutorId: null,
-        createdAt,
-      });
+    await adminFirestore.collection('feedback').add({
+      ...FEEDBACK_FORM,
+      fluency,
+      pronunciation,
+      vocabulary,
+      learnerId,
+      tutorId: null,
+      createdAt,
+    });
   }
 }

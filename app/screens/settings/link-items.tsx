@@ -79,7 +79,7 @@ export function AboutMenu(): ReactElement {
         <MenuItem
           key={document}
           {...badge}
-          title={t(`settings.documents.${document}`)}
+          title={t(`legal.${document}.title`)}
           onPress={() => navigation.navigate('Legal', { document })}
         />
       ))}

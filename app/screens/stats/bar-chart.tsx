@@ -70,7 +70,7 @@ export function BarChart({ bars, tone, highlightedIndex, onSelect }: BarChartPro
           <BarColumn
             key={index}
             bar={bar}
-            barHeight={getHeight(bar.value)}
+            valueHeight={isDense ? PLOT_HEIGHT : getHeight(bar.value)}
             isHighlighted={index === highlightedIndex}
             isValueShown={!isDense || index === highlightedIndex}
             onPress={onSelect && (() => onSelect(index))}
@@ -83,7 +83,8 @@ export function BarChart({ bars, tone, highlightedIndex, onSelect }: BarChartPro
 
 interface BarColumnProps {
   bar: Bar;
-  barHeight: number;
+  /** How far above the axis the value stands. */
+  valueHeight: number;
   isHighlighted: boolean;
   isValueShown: boolean;
   onPress?(): void;
@@ -91,7 +92,7 @@ interface BarColumnProps {
 
 /** The labels and the touch target that lie over one bar. */
 function BarColumn(props: BarColumnProps): ReactElement {
-  const { bar, barHeight, isHighlighted, isValueShown, onPress } = props;
+  const { bar, valueHeight, isHighlighted, isValueShown, onPress } = props;
   const renderLabel = (text: string | number, bottom: number): ReactElement => (
     <AppText
       variant="tag"
@@ -111,7 +112,7 @@ function BarColumn(props: BarColumnProps): ReactElement {
       onPress={onPress}
       style={styles.column}
     >
-      {isValueShown && renderLabel(bar.value, LABEL_HEIGHT + barHeight + 3)}
+      {isValueShown && renderLabel(bar.value, LABEL_HEIGHT + valueHeight + 3)}
       {bar.axisLabel !== null && renderLabel(bar.axisLabel, 0)}
     </Pressable>
   );
