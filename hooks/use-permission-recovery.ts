@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useDependencies } from '@/contexts/dependencies-context';
 import type { PermissionKind } from '@/services/device/permissions';
@@ -17,13 +17,16 @@ export function usePermissionRecovery(
   onGranted: () => void,
 ): PermissionRecovery {
   const { deviceStatus } = useDependencies();
+  const isRequestingRef = useRef(false);
   const openSettings = useAction(({ permissions }) => permissions.openSystemSettings());
   const retry = useAction(async ({ permissions }) => {
-    const isGranted = await permissions.request(kind);
+    isRequestingRef.current = true;
+    const isGranted = await permissions.request(kind).finally(() => {
+      isRequestingRef.current = false;
+    });
     if (isGranted) onGranted();
     return isGranted;
   });
-  const isRequestPending = useEffectEvent(() => retry.isPending);
   const requestAgain = useEffectEvent(() => retry.mutate());
 
   useEffect(() => {
@@ -31,7 +34,7 @@ export function usePermissionRecovery(
     return deviceStatus.subscribe(({ isForeground }, previous) => {
       if (isForeground === previous.isForeground) return;
       // A request itself backgrounds the app briefly, so retrying after one would never end.
-      if (!isForeground) hasUserLeft = !isRequestPending();
+      if (!isForeground) hasUserLeft = !isRequestingRef.current;
       else if (hasUserLeft) requestAgain();
     });
   }, [deviceStatus]);

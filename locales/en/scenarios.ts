@@ -16,7 +16,7 @@ export const scenarios = {
   myTurn: 'My turn',
   recordAgain: 'Record again',
   stopRecording: 'Stop recording',
-  recording: 'Recording {{duration}}',
+  recording: 'Stop · {{duration}}',
   inputLevel: 'Microphone level',
   playModel: 'Hear model',
   playRecording: 'Hear myself',
@@ -27,7 +27,7 @@ export const scenarios = {
   doneTitle: 'Dialogue complete',
   doneHint: 'You spoke every line. Your recordings have been deleted.',
   practiseAgain: 'Practise again',
-  tryAdvanced: 'Try the advanced dialogue',
+  tryAdvanced: 'Try advanced',
   moreScenarios: 'More scenarios',
 };
 

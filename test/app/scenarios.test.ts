@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { createItemId } from '@/scripts/content/ids';
-import { expectUploaded, launchAsLearner, type RunningApp } from '@/test/support/app';
+import { expectUploaded, launchApp, launchAsLearner, type RunningApp } from '@/test/support/app';
 
 async function openAirportScenario() {
   const app = await launchAsLearner();
@@ -22,6 +22,19 @@ async function denyMicrophone() {
   await app.pressButton('My turn');
   await app.findByText('Microphone access is off');
   return app;
+}
+
+/** Home can download the scenarios for its suggestion, so this removes them between launches. */
+async function launchOfflineWithoutScenarios() {
+  const { device, user, kill, findByText } = await openAirportScenario();
+  await findByText('Your line');
+  kill();
+  const { database } = await device.openAccount(user);
+  await database.write('content', (transaction) =>
+    transaction.run("DELETE FROM localValues WHERE key = 'catalogVersion/scenarios'"),
+  );
+  await device.setOnline(false);
+  return launchApp(device);
 }
 
 it('marks a scenario done after every line is recorded offline, and syncs it later', async () => {
@@ -106,8 +119,7 @@ it('does not request the microphone again after a request that backgrounds the a
 });
 
 it('shows the offline state with a retry for an uncached list', async () => {
-  const app = await launchAsLearner();
-  await app.device.setOnline(false);
+  const app = await launchOfflineWithoutScenarios();
 
   await app.pressButton(/^Scenarios,/);
 

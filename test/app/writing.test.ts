@@ -1,6 +1,6 @@
 import { fireEvent, waitFor } from '@testing-library/react-native';
 import { hoursToMilliseconds } from 'date-fns';
-import { Text, TextInput } from 'react-native';
+import { DeviceEventEmitter, Text, TextInput } from 'react-native';
 
 import { saveDraft } from '@/services/writing/draft-service';
 import { expectUploaded, launchAsLearner, type RunningApp } from '@/test/support/app';
@@ -126,6 +126,16 @@ describe('the editor', () => {
       .filter((props) => !previousProps.has(props) && !props['aria-hidden'])
       .map((props) => props['aria-label'] ?? props.children);
     expect(renderedLabels).toEqual(['My essay', '600 words, 520 too many', 'Saved']);
+  });
+
+  it('keeps the same input mounted when the keyboard takes the space of the prompt', async () => {
+    const app = await launchAsLearner();
+    const input = await openBookTask(app);
+
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 344 } });
+
+    await app.findByRole('button', { name: 'Hide the keyboard' });
+    expect((await findDraftInput(app)) === input).toBe(true);
   });
 
   it('asks before leaving with a draft that cannot be saved', async () => {

@@ -100,12 +100,12 @@ function Dialogue(props: PracticeProps & { isTranslationVisible: boolean }): Rea
         />
       ))}
       <Spacer />
-      {state.error !== null && <ErrorNotice text={getErrorMessage(t, state.error)} />}
       {currentLine ? (
         <TurnCard line={currentLine} {...props} />
       ) : (
         <CompletionCard practice={practice} />
       )}
+      {state.error !== null && <ErrorNotice text={getErrorMessage(t, state.error)} />}
     </ScrollView>
   );
 }

@@ -32,7 +32,7 @@ test('scenario dialogue', async ({ phone }) => {
     (name) => [createItemId('scenarios', name), { done: true, completedAt: Date.now() }],
   );
   await phone.signInAsLearner({ records: { scenarioProgress: Object.fromEntries(doneEntries) } });
-  await phone.pressButton(t('scenarios.title'));
+  await phone.pressButton(`${t('scenarios.title')},`);
   await phone.expectText(t('common.all'));
   await phone.captureScreen('scenario-list', 'default');
   await phone.pressButton(t('common.topics.travel'));
@@ -59,10 +59,10 @@ test('scenarios without network, voice or microphone', async ({ phone }) => {
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('Denied'));
   });
   await phone.signInAsLearner();
+  await phone.pressButton(`${t('scenarios.title')},`);
+  await phone.expectText(t('common.all'));
   await phone.setOffline(true);
-  await phone.pressButton(t('scenarios.title'));
   await phone.captureScreen('scenario-list', 'offline');
-  await phone.setOffline(false);
   await phone.pressButton(t('common.topics.travel'));
   await openAirportScenario(phone, 'advanced');
   await phone.expectText(t('errors.no-voice'));

@@ -7,7 +7,7 @@ const DRAFT_TEXT =
 const CONFLICT_TEXT = 'My favourite book is Matilda. I read it last summer with my sister.';
 
 async function chooseFilter(phone: Phone, field: 'examType' | 'year', value: string) {
-  await phone.pressButton(phone.t(`exercises.filters.${field}`));
+  await phone.pressButton(new RegExp(`^${phone.t(`exercises.filters.${field}`)}$`));
   await phone.pressRadio(value);
 }
 
