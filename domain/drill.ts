@@ -23,10 +23,10 @@ export function shuffleItems<Item>(items: Item[]): Item[] {
     .map(({ item }) => item);
 }
 
-/** Splits `meaningZh` into senses, without notes in brackets and the suffixes 的 and 地. */
+/** Splits `meaningZh` into senses, without notes, parts of speech and the suffixes 的 and 地. */
 function listSenses({ meaningZh }: Word): string[] {
   return meaningZh
-    .replace(/[（(][^）)]*[）)]/g, '')
+    .replace(/[（(][^）)]*[）)]|[a-z]+\./g, '')
     .split(/[；;，,、]/)
     .map((sense) => sense.trim().replace(/(.)[的地]$/, '$1'))
     .filter((sense) => sense !== '');

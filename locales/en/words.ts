@@ -71,7 +71,7 @@ export const words = {
   dayNotCheckedIn: '{{day}}: not checked in',
   myWords: 'My Words',
   myWordsHint: 'The words you starred',
-  search: 'Search words or meanings',
+  search: 'Search words',
   reviewThese: 'Review these {{count}} words',
   reviewThese_one: 'Review this word',
   noStarsTitle: 'No words yet',

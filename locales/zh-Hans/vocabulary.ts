@@ -10,7 +10,7 @@ export const vocabulary = {
   known: {
     title: '熟词本',
     hint: '已经会了、不用再背的词',
-    explanation: '这些词在所有词书里都会跳过，不占每天的新词数。',
+    explanation: '熟词在所有词书里都会跳过，不占新词数',
     tag: '熟词',
     mark: '这个词我会了',
     unmark: '重新学这个词',
@@ -44,7 +44,7 @@ export const vocabulary = {
     newWords: '可添加',
     starred: '已在生词本',
     unmatched: '没找到',
-    unmatchedHint: '词典里没有这些词，可以返回修改拼写，也可以不管它们。',
+    unmatchedHint: '词典里没有这些词，可返回检查拼写',
     pastedAs: '原词 {{entry}}',
     confirm: '添加 {{count, grouped}} 个词',
     edit: '修改词表',

@@ -90,15 +90,27 @@ describe('matchPastedList', () => {
     });
   });
 
-  it.each([0, 2000, 4000])('reads back an export of the entries from index %i', async (start) => {
-    const exportedWords = words.slice(start, start + 2000);
+  it.each([0, 1500, 3000, 4500])(
+    'reads back an export of the entries from index %i',
+    async (start) => {
+      const exportedWords = words.slice(start, start + 1500);
 
-    const result = await matchPastedList(database, formatWordList(exportedWords, 1));
+      const result = await matchPastedList(database, formatWordList(exportedWords, 1));
 
-    const matches = result.status === 'matched' ? result.matches : [];
-    expect(matches.map(({ word }) => word.headword)).toEqual(
-      exportedWords.map(({ headword }) => headword),
-    );
+      const matches = result.status === 'matched' ? result.matches : [];
+      expect(matches.map(({ word }) => word.headword)).toEqual(
+        exportedWords.map(({ headword }) => headword),
+      );
+    },
+  );
+
+  it('accepts 2,000 entries', async () => {
+    const text = words
+      .slice(0, 2000)
+      .map(({ headword }) => headword)
+      .join('\n');
+
+    expect((await matchPastedList(database, text)).status).toBe('matched');
   });
 
   it('rejects 2,001 entries with their count', async () => {

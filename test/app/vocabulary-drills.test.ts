@@ -18,7 +18,7 @@ async function openLibraryDrills() {
       wordProgress: createWordRecords(['library'], createProgress({ stage: 3, lapses: 2 })),
     },
   });
-  await openDrills(app, 'Most forgotten');
+  await openDrills(app, 'Forgotten');
   return app;
 }
 
@@ -66,7 +66,7 @@ it('offers the most-forgotten words by lapses, without known words', async () =>
     },
   });
 
-  await openDrills(app, 'Most forgotten');
+  await openDrills(app, 'Forgotten');
 
   expect(await app.findByText('zoo, apple')).toBeOnTheScreen();
 });
@@ -92,7 +92,7 @@ it('counts the chosen meaning in the result', async () => {
   await app.pressButton(/^Choose the meaning/);
 
   await app.pressButton(/图书馆/);
-  await app.pressButton('See results');
+  await app.pressButton('Results');
 
   expect(await app.findByText('1 of 1 correct')).toBeOnTheScreen();
 });
@@ -134,7 +134,7 @@ it('marks the wrong letters of a spelling', async () => {
 it('stars a missed word on request, and writes no progress', async () => {
   const app = await misspellLibrary();
 
-  await app.pressButton('Save word');
+  await app.pressButton('Save');
   await app.findByRole('button', { name: 'Saved' });
 
   const [userPath, wordId] = [`users/${app.user.uid}`, createWordId('library')];
@@ -145,10 +145,10 @@ it('stars a missed word on request, and writes no progress', async () => {
 
 it('retries the missed words from the result', async () => {
   const app = await misspellLibrary();
-  await app.pressButton('See results');
+  await app.pressButton('Results');
   await app.findByText('0 of 1 correct');
 
-  await app.pressButton('Retry misses');
+  await app.pressButton('Redo misses');
 
   expect(await app.findByText('Spell it 1 / 1')).toBeOnTheScreen();
 });

@@ -129,7 +129,7 @@ describe('own lists', () => {
     await app.device.setOnline(false);
     await app.pressButton('Add words');
 
-    await app.typeText('English word or Chinese meaning', 'umbrellas');
+    await app.typeText('English or Chinese', 'umbrellas');
     await app.pressButton('Add to My Words');
     await app.findByRole('button', { name: 'Remove from My Words' });
     await app.pressButton('Back');
@@ -139,7 +139,7 @@ describe('own lists', () => {
 
   it('continues a search without starred matches in the dictionary', async () => {
     const app = await openFromWordsTab(/My Words/, { starredWords: createStars(['zoo']) });
-    await app.typeText('Search words or meanings', '雨伞');
+    await app.typeText('Search words', '雨伞');
 
     await app.pressButton('Search the dictionary');
 

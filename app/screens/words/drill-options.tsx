@@ -6,7 +6,7 @@ import { AppText } from '@/components/app-text';
 import { TouchableCard } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Column } from '@/components/layout';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Word } from '@/domain/content/word';
 import type { DrillQuestion } from '@/domain/drill';
 import type { Drill } from '@/hooks/words/use-drill';
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: spacing.md,
+    borderRadius: radii.control,
     borderWidth: 2,
     borderColor: colors.controlBorder,
   },

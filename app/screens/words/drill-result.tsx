@@ -1,11 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
-import { Confetti } from '@/components/confetti';
 import { BackHeader, SectionHeading } from '@/components/headers';
 import { IconBadge } from '@/components/icon-badge';
 import { Column, Row } from '@/components/layout';
@@ -76,10 +75,7 @@ function DrillScore({ drill: { questionCount, missedWordIds } }: { drill: Drill 
   const isPerfect = missedWordIds.length === 0;
   return (
     <Column isCentered style={styles.score}>
-      <View>
-        {isPerfect && <Confetti />}
-        <IconBadge icon={isPerfect ? 'trophy' : 'barbell'} tone="words" size={96} isRound />
-      </View>
+      <IconBadge icon={isPerfect ? 'trophy' : 'barbell'} tone="words" size={96} isRound />
       <AppText role="heading" variant="title" isCentered>
         {t('vocabulary.drills.resultTitle', {
           correct: questionCount - missedWordIds.length,

@@ -58,7 +58,7 @@ function NoEntrySheet({ title, message, onClose }: NoEntrySheetProps): ReactElem
   const { t } = useTranslation();
   const pronunciation = usePronunciation();
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet isBackdropClear title={title} onClose={onClose}>
       <AppText color={colors.textSecondary}>{message}</AppText>
       <Button
         variant="secondary"

@@ -41,6 +41,7 @@ export function WordSheet({
     <Sheet
       title={card.word.headword}
       onClose={onClose}
+      isBackdropClear={sentence !== undefined}
       footer={<WordActions card={card} sentence={sentence} />}
     >
       {children}

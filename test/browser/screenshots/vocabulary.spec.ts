@@ -1,3 +1,5 @@
+import { BUNDLED_CONTENT_DIRECTORY, loadContent } from '@/scripts/content/load-content';
+import { ROOF_GARDEN } from '@/test/support/exercises';
 import { createProgress } from '@/test/support/learners';
 import { createStars, createWordRecords } from '@/test/support/vocabulary';
 
@@ -130,4 +132,34 @@ test('own lists', async ({ phone }) => {
   await phone.typeText(t('vocabulary.paste.field'), TEACHER_LIST);
   await phone.pressButton(t('vocabulary.paste.preview'));
   await phone.captureScreen('add-words', 'paste-preview');
+});
+
+test('lookup', async ({ phone }) => {
+  const { t, page } = phone;
+  const tapWord = (token: string) => page.getByText(token, { exact: true }).first().tap();
+  await phone.signInAsLearner();
+  await phone.pressButton(`${t('exercises.kinds.reading')},`);
+  await phone.pressButton(new RegExp(`^${ROOF_GARDEN.title}`));
+
+  await tapWord('made');
+  await phone.captureScreen('lookup', 'entry');
+  await phone.pressButton(t('common.close'));
+  await tapWord('thought');
+  await phone.pressButton('think');
+  await phone.pressButton(t('words.star'));
+  await phone.captureScreen('lookup', 'starred');
+  await phone.pressButton(t('common.close'));
+  await tapWord('Amy');
+  await phone.captureScreen('lookup', 'no-entry');
+});
+
+test('export in parts', async ({ phone }) => {
+  const { words } = loadContent(BUNDLED_CONTENT_DIRECTORY);
+  const headwords = words.slice(0, 2050).map(({ headword }) => headword);
+  await phone.signInAsLearner({ records: { starredWords: createStars(headwords) } });
+  await phone.pressTab(phone.t('common.tabs.words'));
+  await phone.pressButton(phone.t('words.myWordsHint'));
+  await phone.pressButton(phone.t('vocabulary.export.title'));
+  await phone.expectText(phone.t('vocabulary.export.hint'));
+  await phone.captureScreen('my-words', 'export-parts');
 });
