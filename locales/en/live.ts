@@ -100,7 +100,7 @@ export const live = {
     done: 'Done',
   },
   topicCard: {
-    tag: 'Topic · {{topic}}',
+    tag: '{{topic}}',
     previous: 'Previous topic card',
     next: 'Next topic card',
     open: '{{title}}: all prompts and phrases',
@@ -115,7 +115,7 @@ export const live = {
     send: 'Send',
     sending: 'Sending…',
     resend: 'Not sent. Tap to resend',
-    tooLong: 'Messages can have up to {{max}} characters. Remove {{count}} to send.',
+    tooLong: '{{count}} over the {{max}}-character limit.',
     empty: 'Type a word or sentence here when it is hard to catch by ear.',
     emptyHistory: 'No messages were sent in this session.',
     ownMessage: 'You: {{body}}',

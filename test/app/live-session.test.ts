@@ -238,9 +238,9 @@ describe('hang-up', () => {
 
   it('refunds a learner who gives up on the tutor 10 minutes after the start', async () => {
     const { app, learner, sessionId } = await waitAsLearner();
+    await app.pressButton('Hang up');
     await moveSession(sessionId, -minutesToMilliseconds(10));
 
-    await app.pressButton('Hang up');
     await app.pressButton('Leave');
 
     await app.findByText("Sorry, your tutor didn't make it. You've got this session back.");
@@ -337,7 +337,7 @@ describe('time', () => {
 describe('teaching aids', () => {
   it("turns through the topic's 8 cards in both directions", async () => {
     const { app } = await waitAsLearner({ topic: 'travel' });
-    await app.findByText('Topic · Overseas travel');
+    await app.findByText('Overseas travel');
 
     await app.pressButton('Previous topic card');
     await app.findByText('8 / 8');
