@@ -48,7 +48,7 @@ export const store = {
       title: '订单已关闭',
       hint: '订单没有在 {{minutes}} 分钟内完成支付。如果之后付款成功，购买仍会自动到账。',
     },
-    refunded: { title: '已退款', hint: '应用商店已退还这笔款项，未使用的部分已收回。' },
+    refunded: { title: '已退款', hint: '款项已退还，未使用的部分已收回。' },
   },
 };
 
