@@ -16,7 +16,7 @@ export interface ServerQuery<Data> extends QueryState<Data> {
 }
 
 export interface PagedQuery<Item> extends ServerQuery<Item[]> {
-  /** Does nothing on the last page, or while a load is running. */
+  /** Does nothing on the last page, or while the next page is loading. */
   loadMore(): void;
   isLoadingMore: boolean;
 }
@@ -41,20 +41,21 @@ export function usePagedQuery<Item extends { id: string }>(
   loadPage: (account: Account, cursor: PageCursor) => Promise<Page<Item>>,
 ): PagedQuery<Item> {
   const account = useAccount();
-  const { data, error, refetch, fetchNextPage, hasNextPage, isFetching, isFetchingNextPage } =
-    useInfiniteQuery({
+  const { data, error, refetch, fetchNextPage, hasNextPage, isFetchingNextPage } = useInfiniteQuery(
+    {
       queryKey: ['server', account.uid, ...key],
       queryFn: ({ pageParam }) => loadPage(account, pageParam),
       initialPageParam: FIRST_PAGE_CURSOR,
       getNextPageParam: (page: Page<Item>) => page.nextCursor,
       select: ({ pages }) => mergePages(pages),
       subscribed: useIsFocused(),
-    });
+    },
+  );
   return {
     ...(useIsOnline() ? { data, error } : OFFLINE_STATE),
     refetch: () => refetch(),
     loadMore() {
-      if (hasNextPage && !isFetching) void fetchNextPage();
+      if (hasNextPage && !isFetchingNextPage) void fetchNextPage();
     },
     isLoadingMore: isFetchingNextPage,
   };

@@ -1,6 +1,6 @@
 export const booking = {
   title: 'Tutors',
-  subtitle: '25 minutes, one to one',
+  subtitle: '25 min each',
   sections: { tutors: 'Find a tutor', sessions: 'My sessions' },
   sessionsLeft: '{{count}} sessions left',
   sessionsLeft_one: '1 session left',
@@ -103,6 +103,8 @@ export const booking = {
       basic: 'Basic scenario · {{count}} lines',
       advanced: 'Advanced scenario · {{count}} lines',
     },
+    tutorLate:
+      "If your tutor hasn't joined {{count}} minutes after the start, you get the session back. You don't need to cancel.",
     rehearse: 'Rehearse before the session',
     bookAgain: 'Book this tutor again',
     chat: 'Chat',

@@ -14,14 +14,27 @@ export interface PracticeWords {
   unmatchedHeadwords: string[];
 }
 
+function countParts(headword: string): number {
+  return headword.split(/[\s-]+/).length;
+}
+
+async function findCard(reader: SqlReader, headword: string): Promise<WordCard | null> {
+  const [card] = await listWordCards(reader, await findWordIds(reader, [headword]));
+  // The lookup falls back to a part of a compound, but "red" is not what "red-eye" asks for.
+  return card && countParts(card.word.headword) >= countParts(headword) ? card : null;
+}
+
 export async function lookUpPracticeWords(
   reader: SqlReader,
   headwords: string[],
 ): Promise<PracticeWords> {
-  const matches = await Promise.all(headwords.map((headword) => findWordIds(reader, [headword])));
+  const matches = await Promise.all(headwords.map((headword) => findCard(reader, headword)));
+  const cardsById = new Map(
+    matches.filter((card) => card !== null).map((card) => [card.word.id, card]),
+  );
   return {
-    cards: await listWordCards(reader, [...new Set(matches.flat())]),
-    unmatchedHeadwords: headwords.filter((_, index) => matches[index]?.length === 0),
+    cards: [...cardsById.values()],
+    unmatchedHeadwords: headwords.filter((_, index) => matches[index] === null),
   };
 }
 

@@ -16,8 +16,6 @@ import { PracticeWords } from './practice-words';
 import { Ratings } from './ratings';
 
 export function PastSession({ session }: { session: Session }): ReactElement {
-  const { t } = useTranslation();
-  const hasChatOpened = (session.endedAt ?? session.startAt) >= session.startAt - JOIN_LEAD_MS;
   return (
     <>
       {session.status === 'completed' ? (
@@ -25,17 +23,24 @@ export function PastSession({ session }: { session: Session }): ReactElement {
       ) : (
         <OutcomeNotice session={session} />
       )}
-      {hasChatOpened && (
-        <>
-          <SectionHeading title={t('booking.detail.chat')} />
-          <ChatHistory sessionId={session.id} />
-        </>
-      )}
+      <ChatSection session={session} />
     </>
   );
 }
 
-function getCause({
+/** Renders nothing for a session that ended before its chat opened. */
+export function ChatSection({ session }: { session: Session }): ReactElement | null {
+  const { t } = useTranslation();
+  if ((session.endedAt ?? session.startAt) < session.startAt - JOIN_LEAD_MS) return null;
+  return (
+    <>
+      <SectionHeading title={t('booking.detail.chat')} />
+      <ChatHistory sessionId={session.id} />
+    </>
+  );
+}
+
+export function getCause({
   cancelledBy,
   absentParty,
 }: Session): 'learnerCancelled' | 'tutorCancelled' | 'learnerAbsent' | 'tutorAbsent' {

@@ -27,13 +27,13 @@ const STATUS_COLORS: Record<SessionStatus, string> = {
   no_show: colors.warning,
 };
 
-interface StatusTagProps {
+export interface SessionProps {
   session: Session;
   now: number;
 }
 
 /** The status of a session, or a countdown in the hour before it. */
-export function StatusTag({ session, now }: StatusTagProps): ReactElement {
+export function StatusTag({ session, now }: SessionProps): ReactElement {
   const { t } = useTranslation();
   const { status, startAt } = session;
   const color = STATUS_COLORS[status];

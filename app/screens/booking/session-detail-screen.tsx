@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/layout';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { colors } from '@/constants/theme';
-import { isActive, type Session, SESSION_DURATION_MS } from '@/domain/session';
+import { isActive, SESSION_DURATION_MS } from '@/domain/session';
 import { useSessionTimeLabel } from '@/hooks/booking/use-session-time-label';
 import { useSession } from '@/hooks/booking/use-sessions';
 import { useIsBookingAvailable } from '@/hooks/booking/use-tutors';
@@ -18,14 +18,9 @@ import { useDateFormat } from '@/hooks/use-date-format';
 import { useNow } from '@/hooks/use-now';
 
 import { PastSession } from './past-session';
-import { JOIN_CHECK_INTERVAL_MS, StatusTag } from './session-card';
+import { JOIN_CHECK_INTERVAL_MS, type SessionProps, StatusTag } from './session-card';
 import { TutorIdentity } from './tutor-identity';
 import { JoinAction, UpcomingSession } from './upcoming-session';
-
-interface SessionProps {
-  session: Session;
-  now: number;
-}
 
 export function SessionDetailScreen({
   route,
@@ -44,7 +39,7 @@ export function SessionDetailScreen({
           <>
             <SessionOverview session={session} now={now} />
             {isActive(session) ? (
-              <UpcomingSession session={session} />
+              <UpcomingSession session={session} now={now} />
             ) : (
               <PastSession session={session} />
             )}

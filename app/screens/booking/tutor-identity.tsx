@@ -29,7 +29,7 @@ export function TutorIdentity({
     <Row>
       <Avatar name={name} size={60} />
       <Column gap="xs" isFlexible>
-        <Row isWrapping style={styles.heading}>
+        <Row gap="xs" isWrapping>
           <AppText variant="subheading" style={styles.name}>
             {name ?? t('booking.formerTutor')}
           </AppText>
@@ -51,6 +51,5 @@ export function TutorIdentity({
 }
 
 const styles = StyleSheet.create({
-  heading: { rowGap: 0, columnGap: spacing.sm },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, marginRight: spacing.xs },
 });

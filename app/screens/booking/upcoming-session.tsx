@@ -8,30 +8,31 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { SectionHeading } from '@/components/headers';
 import { Menu, MenuItem } from '@/components/menu';
+import { Notice } from '@/components/notice';
 import { colors } from '@/constants/theme';
 import type { Topic } from '@/domain/content/speaking';
-import { getJoinWindow, JOIN_LEAD_MS, type Session } from '@/domain/session';
+import { getJoinWindow, JOIN_LEAD_MS, NO_SHOW_DELAY_MS } from '@/domain/session';
 import { useRehearsalScenario } from '@/hooks/booking/use-practice';
 import { useSessionCancellation } from '@/hooks/booking/use-sessions';
 
 import { RefundNotice } from './refund-notice';
 import { RetryNotice } from './retry-notice';
+import type { SessionProps } from './session-card';
 import { SummaryDetails } from './summary-details';
 
-export function UpcomingSession({ session }: { session: Session }): ReactElement {
+export function UpcomingSession({ session, now }: SessionProps): ReactElement {
   const { t } = useTranslation();
   const cancellation = useSessionCancellation();
+  const isTutorLate = now >= session.startAt && !session.hasJoined.tutor;
   return (
     <>
-      <Rehearsal topic={session.topic} />
-      {session.learnerSummary && (
-        <>
-          <SectionHeading title={t('booking.summary.sharedTitle')} />
-          <Card>
-            <SummaryDetails summary={session.learnerSummary} />
-          </Card>
-        </>
+      {isTutorLate && (
+        <Notice
+          icon="time"
+          text={t('booking.detail.tutorLate', { count: millisecondsToMinutes(NO_SHOW_DELAY_MS) })}
+        />
       )}
+      <Rehearsal topic={session.topic} />
       {session.status === 'booked' && (
         <>
           <SectionHeading title={t('booking.cancellation.heading')} />
@@ -43,6 +44,14 @@ export function UpcomingSession({ session }: { session: Session }): ReactElement
             isBusy={cancellation.isPending}
             onPress={() => cancellation.mutate(session)}
           />
+        </>
+      )}
+      {session.learnerSummary && (
+        <>
+          <SectionHeading title={t('booking.summary.sharedTitle')} />
+          <Card>
+            <SummaryDetails summary={session.learnerSummary} />
+          </Card>
         </>
       )}
     </>
@@ -73,7 +82,7 @@ function Rehearsal({ topic }: { topic: Topic }): ReactElement {
   );
 }
 
-export function JoinAction({ session, now }: { session: Session; now: number }): ReactElement {
+export function JoinAction({ session, now }: SessionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const joinWindow = getJoinWindow(session, now);
