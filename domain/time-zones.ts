@@ -5,7 +5,7 @@ import { normalizeSearchText } from './text';
 export interface TimeZoneChoice {
   /** An IANA name. */
   timeZone: string;
-  /** The country, the zone's common name and its largest cities, in English. */
+  /** The zone's common name and its largest cities, in English. */
   description: string;
 }
 
@@ -23,8 +23,8 @@ export function getTimeZoneLabel(timeZone: string): string {
   return location.replace(/^GMT([+-])/, (_, sign) => (sign === '+' ? 'GMT-' : 'GMT+'));
 }
 
-function describeZone({ countryName, alternativeName, mainCities }: RawTimeZone): string {
-  return [countryName, alternativeName, mainCities.join(', ')].filter(Boolean).join(' · ');
+function describeZone({ alternativeName, mainCities }: RawTimeZone): string {
+  return [alternativeName, mainCities.join(', ')].filter(Boolean).join(' · ');
 }
 
 /** Accepts any alias. Returns undefined for a zone without a country, such as `UTC`. */
@@ -34,14 +34,16 @@ export function describeTimeZone(timeZone: string): string | undefined {
 }
 
 /**
- * Lists the zones in which each word of `searchText` starts a word of the description, the
- * abbreviation or an IANA name. The list is bundled because Hermes lacks `Intl.supportedValuesOf`.
+ * Lists the zones in which each word of `searchText` starts a word of the description, country,
+ * abbreviation or IANA names. The list is bundled because Hermes lacks `Intl.supportedValuesOf`.
  */
 export function searchTimeZones(searchText: string): TimeZoneChoice[] {
   const searchWords = normalizeLocationText(searchText).split(' ');
   return rawTimeZones
     .filter((zone) => {
-      const names = [describeZone(zone), zone.abbreviation, ...zone.group].join(' ');
+      const names = [describeZone(zone), zone.countryName, zone.abbreviation, ...zone.group].join(
+        ' ',
+      );
       const text = ` ${normalizeLocationText(names)}`;
       return searchWords.every((word) => text.includes(` ${word}`));
     })

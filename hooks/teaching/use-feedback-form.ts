@@ -101,8 +101,10 @@ export function useFeedbackEditor({
 
   /** Leaves the refused terms in the word field. */
   async function addTypedWords(): Promise<void> {
-    const refusedTerms = await addTerms(splitWordInput(latestDraft.current.wordInput));
-    changeDraft({ wordInput: refusedTerms.join(', ') });
+    const { wordInput } = latestDraft.current;
+    const refusedTerms = await addTerms(splitWordInput(wordInput));
+    const isInputUnchanged = latestDraft.current.wordInput === wordInput;
+    if (isInputUnchanged) changeDraft({ wordInput: refusedTerms.join(', ') });
   }
 
   const sending = useAction(async () => {

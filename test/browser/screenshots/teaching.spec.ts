@@ -14,7 +14,7 @@ import {
 } from '@/test/support/tutoring';
 import { createSignedInUser, createUser } from '@/test/support/users';
 
-import { test } from '../support/phone';
+import { type Phone, test } from '../support/phone';
 
 const LEARNER_SUMMARY: LearnerSummary = {
   stage: 'primary',
@@ -29,6 +29,17 @@ function createPayingLearner(displayName: string, stage: Profile['stage'] = 'adu
   return createSignedInUser({ profile: { displayName, stage }, wallet: { credits: 1 } });
 }
 
+/** Matches the whole label, because `feedback` contains `back`. */
+function pressBack(phone: Phone) {
+  return phone.pressButton(new RegExp(`^${phone.t('common.back')}$`));
+}
+
+/** Waits for the toast with `text` to come and go, because it covers the header. */
+async function waitForToastExit(phone: Phone, text: string | RegExp) {
+  await phone.expectText(text);
+  await phone.page.getByText(text).waitFor({ state: 'hidden' });
+}
+
 test('new tutor', async ({ phone }) => {
   const { t } = phone;
   const user = await createUser({ role: 'tutor', profile: { displayName: '' } });
@@ -37,6 +48,7 @@ test('new tutor', async ({ phone }) => {
   await phone.captureScreen('schedule', 'welcome');
   await phone.pressButton(t('teaching.welcome.start'));
   await phone.pressButton(t('teaching.card.save'));
+  await waitForToastExit(phone, t('teaching.checkFields'));
   await phone.captureScreen('card-editor', 'invalid');
   await phone.typeText(t('teaching.card.name'), 'Emma Wilson');
   await phone.typeText(
@@ -51,6 +63,7 @@ test('new tutor', async ({ phone }) => {
   await phone.captureScreen('card-editor', 'filled');
   await phone.pressButton(t('teaching.card.save'));
 
+  await waitForToastExit(phone, t('teaching.card.saved'));
   await phone.getControl('checkbox', '09:00–12:00').tap();
   await phone.pressButton(t('teaching.availability.copyDay'));
   await phone.getControl('checkbox', t('teaching.availability.weekdays')).tap();
@@ -61,18 +74,17 @@ test('new tutor', async ({ phone }) => {
   await phone.page.getByRole('checkbox').nth(17).tap();
   await phone.page.getByRole('checkbox').nth(18).tap();
   await phone.captureScreen('availability', 'days-off');
-  await phone.pressButton(t('common.back'));
+  await pressBack(phone);
   await phone.captureScreen('availability', 'unsaved');
   await phone.pressButton(t('teaching.unsaved.keep'));
   await phone.pressButton(t('teaching.availability.save'));
 
+  await waitForToastExit(phone, /^(Saved\.|已保存，)/);
   await phone.expectText(t('teaching.schedule.emptyHint'));
   await phone.captureScreen('schedule', 'empty');
   await phone.pressTab(t('teaching.tabs.history'));
   await phone.expectText(t('teaching.history.emptyTitle'));
   await phone.captureScreen('history', 'empty');
-  await phone.pressTab(t('common.tabs.me'));
-  await phone.captureScreen('settings', 'tutor');
   await phone.pressTab(t('teaching.tabs.schedule'));
   await phone.setOffline(true);
   await phone.captureScreen('schedule', 'offline');
@@ -127,7 +139,7 @@ test('teaching day', async ({ phone }) => {
   await phone.pressButton(t('booking.cancellation.action'));
   await phone.captureScreen('tutor-session', 'cancel');
   await phone.pressButton(t('booking.cancellation.keep'));
-  await phone.pressButton(t('common.back'));
+  await pressBack(phone);
 
   await phone.pressButton(t('teaching.schedule.write'));
   for (const [skill, rating] of [
@@ -146,7 +158,7 @@ test('teaching day', async ({ phone }) => {
   await phone.expectText(t('teaching.feedback.unknownWords', { words: 'lugage' }));
   await phone.getControl('button', 'straight').scrollIntoViewIfNeeded();
   await phone.captureScreen('feedback-form', 'unknown-word');
-  await phone.pressButton(t('common.back'));
+  await pressBack(phone);
 
   await phone.pressTab(t('teaching.schedule.availability'));
   await phone.captureScreen('schedule', 'availability');
@@ -156,7 +168,7 @@ test('teaching day', async ({ phone }) => {
   await phone.pressButton('Zhao Min');
   await phone.expectText('w-e-a-t-h-e-r');
   await phone.captureScreen('tutor-session', 'completed');
-  await phone.pressButton(t('common.back'));
+  await pressBack(phone);
   await phone.pressButton('王芳');
   await phone.captureScreen('tutor-session', 'cancelled');
 });
