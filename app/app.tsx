@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { ErrorBoundary } from '@/components/error-boundary';
 import { ICON_FONT_FILES } from '@/components/icon';
@@ -15,7 +15,13 @@ import { loadSettingsStore, type SettingsStore } from '@/services/stores/setting
 import { AppProviders } from './app-providers';
 import { RootNavigation } from './navigation/root-navigation';
 
-export function App({ dependencies }: { dependencies: AppDependencies }): ReactElement | null {
+interface AppProps {
+  dependencies: AppDependencies;
+  /** UI that belongs to a dependency, rendered above every screen. */
+  overlay?: ReactNode;
+}
+
+export function App({ dependencies, overlay }: AppProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT_FILES });
   const [settingsStore, setSettingsStore] = useState<SettingsStore | null>(null);
   // Without its fonts the app still works, in the system font.
@@ -36,6 +42,7 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactE
             <RootNavigation />
           </ErrorBoundary>
           <OverlayHost />
+          {overlay}
         </AppProviders>
       </SettingsContext>
     </DependenciesContext>

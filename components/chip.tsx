@@ -1,5 +1,11 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { colors, radii, sizes, spacing, type Tone } from '@/constants/theme';
 
@@ -62,8 +68,15 @@ export function ChipGroup<Value>({
   onChange,
   tone,
 }: ChoiceGroupProps<Value>): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const screenWidth = useWindowDimensions().width;
+  const revealChip = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    const overflow = layout.x + layout.width + spacing.gutter - screenWidth;
+    if (overflow > 0) scrollRef.current?.scrollTo({ x: overflow, animated: false });
+  };
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -71,13 +84,14 @@ export function ChipGroup<Value>({
       contentContainerStyle={styles.groupContent}
     >
       {choices.map((choice) => (
-        <Chip
-          key={choice.label}
-          label={choice.label}
-          tone={tone}
-          isSelected={choice.value === value}
-          onPress={() => onChange(choice.value)}
-        />
+        <View key={choice.label} onLayout={choice.value === value ? revealChip : undefined}>
+          <Chip
+            label={choice.label}
+            tone={tone}
+            isSelected={choice.value === value}
+            onPress={() => onChange(choice.value)}
+          />
+        </View>
       ))}
     </ScrollView>
   );

@@ -32,13 +32,13 @@ interface MenuRowProps {
   detail?: string;
 }
 
-function MenuRow({
+export function MenuRow({
   icon,
   tone,
   title,
   detail,
   children,
-}: MenuRowProps & { children: ReactNode }): ReactElement {
+}: MenuRowProps & { children?: ReactNode }): ReactElement {
   return (
     <Row style={styles.row}>
       <IconBadge icon={icon} tone={tone} />

@@ -17,11 +17,19 @@ interface SheetProps {
   onClose(): void;
   /** Stays below the scrolling content. */
   footer?: ReactNode;
+  /** Leaves the screen behind undimmed, for a sheet about something on it. */
+  isBackdropClear?: boolean;
   children: ReactNode;
 }
 
 /** A bottom sheet that is open for as long as it is rendered. */
-export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  isBackdropClear,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { registerSheet } = useOverlays();
@@ -35,7 +43,10 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
       animationType="fade"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, !isBackdropClear && styles.scrim]}
+      >
         <Pressable
           aria-hidden
           onPress={onClose}
@@ -63,7 +74,8 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
+  frame: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim },
   backdrop: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,
@@ -72,6 +84,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.sheet,
+    boxShadow: `0 -8px 32px ${colors.scrim}`,
   },
   title: { flex: 1 },
   gutters: { paddingHorizontal: spacing.gutter },

@@ -9,13 +9,22 @@ import { createDeviceDependencies } from '@/services/device/device-dependencies'
 
 import { createEmulatorClients } from './emulator-clients';
 import { LOOPBACK_HOST } from './emulator-config';
+import { createFakeVideoProvider } from './fake-video-provider';
+import { createDevBilling } from './payment-sheet';
 import { createPreviewDependencies } from './preview/preview-dependencies';
 
 function createPhoneDependencies(): AppDependencies {
   // The emulators run on the computer that serves the bundle.
   const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
   const persistence = getReactNativePersistence(AsyncStorage);
-  return createDeviceDependencies(createEmulatorClients({ host, persistence }));
+  return {
+    ...createDeviceDependencies(createEmulatorClients({ host, persistence })),
+    videoProvider: createFakeVideoProvider({ isLoopback: false }),
+  };
 }
 
-registerApp(Platform.OS === 'web' ? createPreviewDependencies() : createPhoneDependencies());
+const dependencies =
+  Platform.OS === 'web' ? createPreviewDependencies() : createPhoneDependencies();
+const { billing, paymentSheet } = createDevBilling();
+
+registerApp({ ...dependencies, billing }, paymentSheet);

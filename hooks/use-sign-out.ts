@@ -1,4 +1,3 @@
-import { signOut } from 'firebase/auth';
 import { useTranslation } from 'react-i18next';
 
 import { useOverlays } from '@/contexts/overlay-context';
@@ -11,7 +10,7 @@ export function useSignOut(): Action {
   const { t } = useTranslation();
   const { showDialog } = useOverlays();
 
-  return useAction(async ({ database, firebase, sync }) => {
+  return useAction(async ({ database, signOut, sync }) => {
     await sync.pushChanges();
     const { pendingCount, rejectedCount } = await countUnsyncedRows(database);
     const count = pendingCount + rejectedCount;
@@ -21,6 +20,6 @@ export function useSignOut(): Action {
       confirmLabel: t('auth.signOut'),
       isDestructive: count > 0,
     });
-    if (isConfirmed) await signOut(firebase.auth);
+    if (isConfirmed) await signOut('requested');
   });
 }

@@ -1,3 +1,4 @@
+import { HISTORY_LOGIN } from './history';
 import { LEARNER_LOGINS } from './learners';
 import type { TestLogin } from './test-login';
 import { seedOtherTutors, TUTOR_LOGIN } from './tutors';
@@ -5,7 +6,7 @@ import { seedOtherTutors, TUTOR_LOGIN } from './tutors';
 import { findOrCreateAccount } from '@/functions/src/auth/accounts';
 import type { ServerDependencies } from '@/functions/src/dependencies';
 
-export const TEST_LOGINS: TestLogin[] = [...LEARNER_LOGINS, TUTOR_LOGIN];
+export const TEST_LOGINS: TestLogin[] = [...LEARNER_LOGINS, HISTORY_LOGIN, TUTOR_LOGIN];
 
 /** Expects emulators that hold the published content and no test login yet. */
 export async function seedTestLogins(dependencies: ServerDependencies): Promise<void> {

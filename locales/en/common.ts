@@ -13,6 +13,13 @@ export const common = {
   member: 'Members',
   unlock: 'Become a member',
   openSettings: 'Open system settings',
+  permissions: {
+    microphone: {
+      denied: 'Microphone access is off',
+      stillDenied: 'Microphone access is still off',
+    },
+    camera: { denied: 'Camera access is off', stillDenied: 'Camera access is still off' },
+  },
   errorTitle: 'Something went wrong',
   offlineTitle: "You're offline",
   offlineHint: 'Connect to the internet and try again.',
@@ -37,6 +44,8 @@ export const commonErrors = {
   locked: 'This is for members. Become a member to open it.',
   'content-unavailable': "The study material isn't ready yet. Please try again later.",
   'audio-failed': "The audio didn't load. Please try again.",
+  'recording-failed':
+    "The recording didn't work. Close any call or app that uses the microphone and try again.",
   'no-voice':
     'Install an English voice, then try again. On iPhone, open Settings › Accessibility › Spoken Content › Voices. On Android, search Settings for "text-to-speech".',
 };

@@ -65,6 +65,8 @@ export const words = {
   practiceDoneHint: 'You went through {{count}} words.',
   practiceDoneHint_one: 'You went through 1 word.',
   done: 'Done',
+  tryListening: 'Try a listening exercise',
+  tryReading: 'Try a reading exercise',
   backHome: 'Back to Home',
   minutes: 'Minutes',
   dayCheckedIn: '{{day}}: checked in',

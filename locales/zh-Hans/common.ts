@@ -13,6 +13,10 @@ export const common = {
   member: '会员',
   unlock: '开通会员',
   openSettings: '打开系统设置',
+  permissions: {
+    microphone: { denied: '没有麦克风权限', stillDenied: '麦克风权限仍未开启' },
+    camera: { denied: '没有相机权限', stillDenied: '相机权限仍未开启' },
+  },
   errorTitle: '出了点问题',
   offlineTitle: '当前离线',
   offlineHint: '连上网络后再试一次',
@@ -37,6 +41,7 @@ export const commonErrors = {
   locked: '这是会员内容，开通会员后即可使用。',
   'content-unavailable': '学习内容还没有准备好，请稍后再试。',
   'audio-failed': '音频加载失败，请再试一次。',
+  'recording-failed': '录音没有成功，请结束通话或关闭正在使用麦克风的应用后再试。',
   'no-voice':
     '手机里还没有英语语音。iPhone 请打开“设置 › 辅助功能 › 朗读内容 › 声音”，安卓手机请在设置里搜索“文字转语音”，下载英语语音后再试。',
 };

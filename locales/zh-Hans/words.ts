@@ -61,6 +61,8 @@ export const words = {
   practiceDoneTitle: '这一组复习完了',
   practiceDoneHint: '一共复习了 {{count}} 个单词',
   done: '完成',
+  tryListening: '再练一篇听力',
+  tryReading: '再读一篇短文',
   backHome: '回到首页',
   minutes: '分钟',
   dayCheckedIn: '{{day}}已打卡',

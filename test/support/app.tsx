@@ -1,4 +1,4 @@
-import { fireEvent, render, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, waitFor, type within } from '@testing-library/react-native';
 
 import { App } from '@/app/app';
 
@@ -10,11 +10,11 @@ import type { TestUser } from './users';
 /** Longer than the study round's double-tap guard. */
 const TAP_INTERVAL_MS = 500;
 
-/** Starts the whole app. The result has Testing Library's queries and a user's actions. */
-export function launchApp(device: TestDevice) {
-  const view = render(<App dependencies={device.dependencies} />);
-  device.cleanups.push(view.unmount);
-
+/** Adds a user's actions to the queries of one app. */
+export function createUserActions<View extends ReturnType<typeof within>>(
+  view: View,
+  device: TestDevice,
+) {
   async function pressByRole(role: string, name: string | RegExp) {
     const element = await view.findByRole(role, { name, disabled: false });
     device.clock.advance(TAP_INTERVAL_MS);
@@ -31,6 +31,16 @@ export function launchApp(device: TestDevice) {
     async typeText(label: string | RegExp, text: string) {
       fireEvent.changeText(await view.findByLabelText(label), text);
     },
+  };
+}
+
+/** Starts the whole app. The result has Testing Library's queries and a user's actions. */
+export function launchApp(device: TestDevice) {
+  const view = render(<App dependencies={device.dependencies} />);
+  device.cleanups.push(view.unmount);
+
+  return {
+    ...createUserActions(view, device),
     /** Ends the app without the chance to upload. Its files and sign-in stay for `launchApp`. */
     kill() {
       device.cleanups.splice(device.cleanups.indexOf(view.unmount), 1);

@@ -5,7 +5,9 @@ import { Screen } from '@/components/screen';
 import { useRefreshBySync } from '@/hooks/use-sync-status';
 import { useDailyStatus } from '@/hooks/words/use-daily-status';
 
+import { NextSessionCard } from '../booking/next-session-card';
 import { OfflineNotice } from '../offline-notice';
+import { PracticeSuggestion } from '../plan/practice-suggestion';
 import { TodayCard } from '../words/today-card';
 import { Greeting } from './greeting';
 import { ModuleTiles } from './module-tiles';
@@ -19,6 +21,8 @@ export function HomeScreen(): ReactElement {
             <Greeting status={status} />
             <OfflineNotice />
             <TodayCard status={status} />
+            <NextSessionCard />
+            <PracticeSuggestion />
             <ModuleTiles status={status} />
           </>
         )}

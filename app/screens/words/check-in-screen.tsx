@@ -16,21 +16,17 @@ import { Column, Row } from '@/components/layout';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useSuggestedExercise } from '@/hooks/plan/use-practice-suggestion';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { type DaySummary, useDaySummary } from '@/hooks/words/use-daily-status';
 
 const DAY_MARK_SIZE = 32;
 
 export function CheckInScreen(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   useEffect(() => void notificationAsync(NotificationFeedbackType.Success), []);
 
-  const goHome = (): void =>
-    navigation.dispatch(StackActions.popTo('LearnerTabs', { screen: 'Home' }));
-
   return (
-    <Screen footer={<Button label={t('words.backHome')} onPress={goHome} />}>
+    <Screen footer={<NextSteps />}>
       <QueryView query={useDaySummary()}>
         {(summary) => (
           <>
@@ -47,6 +43,29 @@ export function CheckInScreen(): ReactElement {
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+function NextSteps(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const exercise = useSuggestedExercise();
+  return (
+    <>
+      {exercise && (
+        <Button
+          label={t(exercise.kind === 'reading' ? 'words.tryReading' : 'words.tryListening')}
+          onPress={() =>
+            navigation.dispatch(StackActions.replace('Exercise', { exerciseId: exercise.id }))
+          }
+        />
+      )}
+      <Button
+        variant="secondary"
+        label={t('words.backHome')}
+        onPress={() => navigation.dispatch(StackActions.popTo('LearnerTabs', { screen: 'Home' }))}
+      />
+    </>
   );
 }
 
