@@ -36,7 +36,7 @@ export const exercises = {
   play: 'Play',
   pause: 'Pause',
   replay: 'Play from the start',
-  rewind: 'Back {{seconds}} seconds',
+  rewind: 'Rewind {{seconds}} seconds',
   speed: 'Speed {{speed}}×',
   position: 'Playback position',
   transcript: 'Script',

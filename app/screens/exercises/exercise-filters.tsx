@@ -1,11 +1,11 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup, type Choice } from '@/components/chip';
 import { ChoiceSheet } from '@/components/choice-sheet';
 import { EmptyState } from '@/components/empty-state';
-import { Row } from '@/components/layout';
-import type { Tone } from '@/constants/theme';
+import { spacing, type Tone } from '@/constants/theme';
 import type { ExerciseKind } from '@/domain/content/exercise';
 import {
   type ExerciseFilter,
@@ -59,11 +59,11 @@ export function LevelFilter({
 /** A menu for each of edition, exam type and year that some item has. */
 export function FilterMenus(props: FilterProps): ReactElement {
   return (
-    <Row gap="sm" isWrapping>
+    <View style={styles.menus}>
       <FilterMenu {...props} field="edition" />
       <FilterMenu {...props} field="examType" />
       <FilterMenu {...props} field="year" />
-    </Row>
+    </View>
   );
 }
 
@@ -118,3 +118,7 @@ export function NoMatchState({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  menus: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -77,7 +77,6 @@ interface FilteredListProps {
 }
 
 function FilteredList({ kind, exercises, summary }: FilteredListProps): ReactElement {
-  const { t } = useTranslation();
   const { filter, setFilter, matches } = useExerciseFilter(kind, exercises, summary.recentScores);
   const { data: bestScores } = useBestScores();
   const { data: familiarHeadwords } = useFamiliarHeadwords();
@@ -105,14 +104,16 @@ function FilteredList({ kind, exercises, summary }: FilteredListProps): ReactEle
         )}
         onRefresh={useRefreshBySync()}
         ListHeaderComponent={
-          <Column>
-            <OfflineNotice />
-            {summary.attemptCount > 0 ? (
-              <ProgressNotice kind={kind} summary={summary} />
-            ) : (
-              <FirstAttemptNotice exercise={matches.find((item) => !isLocked(item))} />
-            )}
-          </Column>
+          matches.length === 0 ? null : (
+            <Column>
+              <OfflineNotice />
+              {summary.attemptCount > 0 ? (
+                <ProgressNotice kind={kind} summary={summary} />
+              ) : (
+                <FirstAttemptNotice exercise={matches.find((item) => !isLocked(item))} />
+              )}
+            </Column>
+          )
         }
         ListEmptyComponent={<NoMatchState {...filterProps} />}
       />

@@ -65,7 +65,7 @@ export function TranscriptView({ transcript, player }: TranscriptViewProps): Rea
           }}
         >
           <Card isSolid isHighlighted={index === currentIndex} style={styles.line}>
-            <Column gap="xs" isFlexible>
+            <Column gap="xs" isFlexible style={styles.text}>
               <LookupText text={line.en} />
               {line.zh !== '' && (
                 <AppText variant="caption" color={colors.textSecondary}>
@@ -97,4 +97,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingRight: spacing.xs,
   },
+  text: { paddingRight: spacing.sm },
 });
