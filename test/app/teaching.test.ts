@@ -250,13 +250,13 @@ describe('schedule', () => {
     expect(app.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
-  it('shows an error for an unreadable card, and recovers on retry', async () => {
+  it('shows an error until an unreadable card is repaired', async () => {
     const tutor = await createTutor();
     const reference = adminFirestore.doc(`tutors/${tutor.uid}`);
     await reference.update({ accent: 'invalid' });
     const app = await launchAs(tutor);
+    await app.findByText('Something went wrong');
 
-    await app.pressButton('Try again');
     await reference.update({ accent: 'uk' });
 
     expect(await app.findByText('No sessions booked')).toBeOnTheScreen();
