@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
@@ -21,6 +21,9 @@ import { LANGUAGE_NAMES } from '@/locales/i18n';
 
 import { ConsentField } from './consent-field';
 import { ContactField } from './contact-field';
+
+/** Below this window height, the full-size brand would push the consent text off the screen. */
+const MIN_FULL_BRAND_HEIGHT = 700;
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
@@ -98,10 +101,16 @@ function LanguageSwitch(): ReactElement {
 
 function Brand(): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useWindowDimensions().height < MIN_FULL_BRAND_HEIGHT;
   return (
-    <Column gap="xs" isCentered style={styles.brand}>
-      <Logo size={120} />
-      <AppText role="heading" variant="hero" maxFontSizeMultiplier={1} style={styles.name}>
+    <Column gap="xs" isCentered style={!isCompact && styles.brand}>
+      <Logo size={isCompact ? 72 : 120} />
+      <AppText
+        role="heading"
+        variant={isCompact ? 'display' : 'hero'}
+        maxFontSizeMultiplier={1}
+        style={styles.name}
+      >
         Oriole
       </AppText>
       <AppText color={colors.textSecondary} isCentered>
