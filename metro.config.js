@@ -1,4 +1,3 @@
-/* global __filename */
 const { getDefaultConfig } = require('expo/metro-config');
 const tsx = require('tsx/cjs/api');
 
