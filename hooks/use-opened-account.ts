@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { type QueryFilters, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useDependencies } from '@/contexts/dependencies-context';
@@ -32,7 +32,10 @@ export function useOpenedAccount(uid: string): QueryState<Account> {
     if (!account) return;
     const unsubscribeDatabase = account.database.subscribe((scope) => {
       // User queries join content tables, so a content change invalidates both scopes.
-      const filters = scope === 'user' ? { queryKey: ['user'] } : {};
+      const filters: QueryFilters =
+        scope === 'user'
+          ? { queryKey: ['user'] }
+          : { predicate: ({ queryKey }) => queryKey[0] !== 'server' };
       // A first load that is still running may have read the database before this write.
       void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
     });
