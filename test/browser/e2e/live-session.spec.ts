@@ -1,19 +1,7 @@
 import { expect } from '@playwright/test';
-import { minutesToMilliseconds } from 'date-fns';
-import { randomInt } from 'node:crypto';
 
-import { withTutorsListedFirst } from '@/test/support/tutor-hub';
-import { createSlot, createTutor } from '@/test/support/tutoring';
-
-import { Phone, test as phoneTest } from '../support/phone';
-
-const test = phoneTest.extend<{ tutorPhone: Phone }>({
-  tutorPhone: async ({ browser }, runTest) => {
-    const context = await browser.newContext();
-    await runTest(new Phone(await context.newPage(), 'en'));
-    await context.close();
-  },
-});
+import type { Phone } from '../support/phone';
+import { rateAllSkills, selectJoinableSlot, signInAsTutor, test } from '../support/tutoring';
 
 async function sendMessage(phone: Phone, body: string) {
   await phone.typeText('Message', body);
@@ -32,26 +20,20 @@ test('a learner and a tutor go from booking through a call to feedback', async (
   phone: learnerPhone,
   tutorPhone,
 }) => {
-  const tutorName = `Olivia ${randomInt(100_000)}`;
-  const tutor = await createTutor({ name: tutorName });
-  await Promise.all([
+  const [tutor] = await Promise.all([
+    signInAsTutor(tutorPhone),
     learnerPhone.signInAsLearner({ wallet: { credits: 1 } }),
-    tutorPhone.signIn(tutor.contact),
   ]);
 
   await test.step('booking', async () => {
-    await createSlot(tutor, { startsInMs: minutesToMilliseconds(4) });
-    await withTutorsListedFirst([tutor], async () => {
-      await learnerPhone.pressTab('Tutors');
-      await learnerPhone.pressButton(`Book ${tutorName},`);
-    });
+    await selectJoinableSlot(learnerPhone, tutor);
     await learnerPhone.pressButton('Confirm booking');
   });
 
   await test.step('joining', async () => {
     await learnerPhone.expectText('Session booked');
     await learnerPhone.pressButton('Join session');
-    await learnerPhone.expectText(`Waiting for ${tutorName} to join`);
+    await learnerPhone.expectText(`Waiting for ${tutor.name} to join`);
     await tutorPhone.pressButton('Join session');
     for (const phone of [learnerPhone, tutorPhone]) {
       await phone.expectText(/^Connected$/);
@@ -78,9 +60,7 @@ test('a learner and a tutor go from booking through a call to feedback', async (
 
   await test.step('feedback', async () => {
     await tutorPhone.pressButton('Write feedback');
-    await tutorPhone.pressRadio('Fluency 4 out of 5');
-    await tutorPhone.pressRadio('Pronunciation 3 out of 5');
-    await tutorPhone.pressRadio('Vocabulary 5 out of 5');
+    await rateAllSkills(tutorPhone);
     await tutorPhone.typeText('Comment', 'Clear and confident.');
     await tutorPhone.pressButton('Send feedback');
 
