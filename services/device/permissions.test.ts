@@ -1,10 +1,16 @@
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+
 import { createPermissions } from './permissions';
 
 jest.mock('expo-audio', () => ({
-  requestRecordingPermissionsAsync: async () => ({ granted: true }),
+  getRecordingPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  requestRecordingPermissionsAsync: jest.fn(async () => ({ granted: true })),
 }));
 jest.mock('expo-camera', () => ({
-  Camera: { requestCameraPermissionsAsync: async () => ({ granted: false }) },
+  Camera: {
+    getCameraPermissionsAsync: async () => ({ granted: false }),
+    requestCameraPermissionsAsync: async () => ({ granted: false }),
+  },
 }));
 
 it.each([
@@ -12,4 +18,12 @@ it.each([
   ['camera', false],
 ] as const)("passes on the system's answer for the %s", async (kind, isGranted) => {
   expect(await createPermissions().request(kind)).toBe(isGranted);
+});
+
+it('does not request a permission that is already granted', async () => {
+  jest.mocked(getRecordingPermissionsAsync).mockResolvedValueOnce({ granted: true });
+  jest.mocked(requestRecordingPermissionsAsync).mockClear();
+
+  expect(await createPermissions().request('microphone')).toBe(true);
+  expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
 });

@@ -1,4 +1,4 @@
-import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { Camera } from 'expo-camera';
 import { Linking } from 'react-native';
 
@@ -10,13 +10,23 @@ export interface Permissions {
   openSystemSettings(): Promise<void>;
 }
 
+const PERMISSION_APIS = {
+  microphone: {
+    getStatus: getRecordingPermissionsAsync,
+    request: requestRecordingPermissionsAsync,
+  },
+  camera: {
+    getStatus: Camera.getCameraPermissionsAsync,
+    request: Camera.requestCameraPermissionsAsync,
+  },
+};
+
 export function createPermissions(): Permissions {
   return {
     async request(kind) {
-      const { granted } = await (kind === 'camera'
-        ? Camera.requestCameraPermissionsAsync()
-        : requestRecordingPermissionsAsync());
-      return granted;
+      const { getStatus, request } = PERMISSION_APIS[kind];
+      // On Android a request backgrounds the app briefly, even when access is already granted.
+      return (await getStatus()).granted || (await request()).granted;
     },
     openSystemSettings: () => Linking.openSettings(),
   };
