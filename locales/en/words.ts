@@ -93,11 +93,6 @@ export const home = {
   },
   tiles: {
     words: 'Words',
-    listening: 'Listening',
-    reading: 'Reading',
-    writing: 'Writing',
-    scenarios: 'Scenarios',
-    tutor: 'Tutor',
     stats: 'Stats',
   },
 };

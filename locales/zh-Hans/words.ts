@@ -88,11 +88,6 @@ export const home = {
   },
   tiles: {
     words: '单词',
-    listening: '听力',
-    reading: '阅读',
-    writing: '写作',
-    scenarios: '情景口语',
-    tutor: '外教',
     stats: '统计',
   },
 };
