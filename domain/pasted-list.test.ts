@@ -26,6 +26,9 @@ describe('parsePastedList', () => {
     ['bare transcriptions', 'apple ˈæpl 苹果\npear peə 梨'],
     ['notes in brackets', 'apple（复数 apples）\npear (pears)'],
     ['page numbers', 'apple 苹果 P12\npear 梨 p.13'],
+    ['Latin letters in a meaning', '1. apple [ˈæpl] n. 苹果；SIM 卡\r\n2. pear [per] n. AA 制'],
+    ['two dictionary entries on one line', '1. apple [ˈæpl] n. 苹果 pear [per] n. 梨'],
+    ['a numbered entry after a dictionary entry', '1. apple [ˈæpl] n. 苹果 2. pear 梨'],
     ['spreadsheet columns', '1\tapple\tn.\t苹果\n2\tpear\tn.\t梨'],
     ['duplicates', 'apple, pear, apple'],
   ])('reads a list with %s', (_, text) => {

@@ -11,6 +11,12 @@ export const MAX_LIST_LENGTH = MAX_LIST_ENTRY_COUNT * 200;
 export const MAX_TERM_LENGTH = 80;
 const MAX_PHRASE_WORD_COUNT = 5;
 
+/**
+ * A line with a number, a headword, a transcription and a part of speech, and no second entry.
+ * The first group ends after the headword, because a meaning can contain Latin letters (`SIM 卡`).
+ */
+const DICTIONARY_LINE_PATTERN = /^(\d+\. [^[\n]+)\[[^[\]\n]*\] [a-z]+\.(?!.*(?:\[|\d[.)、])).*/gm;
+
 /** The parts of a list that contain Latin letters but are not entries, in order of removal. */
 const ANNOTATION_PATTERNS = [
   // Headings: `Unit 3`.
@@ -46,7 +52,10 @@ interface WordGroup {
 }
 
 function removeAnnotations(text: string): string {
-  const normalizedText = text.normalize('NFKC').replace(ZERO_WIDTH_PATTERN, '');
+  const normalizedText = text
+    .normalize('NFKC')
+    .replace(ZERO_WIDTH_PATTERN, '')
+    .replace(DICTIONARY_LINE_PATTERN, '$1');
   return ANNOTATION_PATTERNS.reduce(
     (remainder, pattern) => remainder.replace(pattern, '|'),
     normalizedText,

@@ -29,7 +29,7 @@ export function useDrillQuestions(
 }
 
 export interface DrillAnswer {
-  /** The id of the chosen option, or the typed spelling. Empty when the learner gave up. */
+  /** The id of the chosen option, or the typed spelling. Empty when the question was skipped. */
   response: string;
   isCorrect: boolean;
 }

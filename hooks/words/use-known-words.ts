@@ -14,9 +14,7 @@ export function useKnownWords(): { query: QueryState<WordCard[]>; loadMore(): vo
   const query = useLocalQuery(
     ['knownWords', limit],
     ({ database }) => listKnownCards(database, limit),
-    {
-      keepsPreviousData: true,
-    },
+    { keepsPreviousData: true },
   );
   return { query, loadMore: () => raiseLimit(query.data?.length) };
 }

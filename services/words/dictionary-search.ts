@@ -5,7 +5,7 @@ import type { SqlReader } from '../database/database';
 import { lookUpTerms } from './lookup-service';
 import { listWordCards, type WordCard } from './word-cards';
 
-export const MAX_SEARCH_RESULT_COUNT = 50;
+const MAX_SEARCH_RESULT_COUNT = 50;
 const CHINESE_PATTERN = /[\u4e00-\u9fff]/;
 
 /** A whole sense ranks first, then an earlier match, then a shorter meaning. */
