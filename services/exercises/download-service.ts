@@ -70,7 +70,8 @@ export async function downloadExercise(account: Account, exercise: Exercise): Pr
   try {
     await account.audioFiles.download(account.uid, fileName, source);
   } catch (error) {
-    throw new AppError('audio-failed', {}, error);
+    const { isOnline } = account.deviceStatus.getState();
+    throw new AppError(isOnline ? 'audio-failed' : 'offline', {}, error);
   }
   await removeDownload(account, exercise.id, fileName);
 }

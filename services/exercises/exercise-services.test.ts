@@ -82,6 +82,33 @@ describe('downloads', () => {
     expect(await listDownloads(account)).toMatchObject([{ fileName: `${SCHOOL_GATE.id}_new.m4a` }]);
   });
 
+  it('reject with reason offline when the connection drops during the transfer', async () => {
+    const { device, account, exercise } = await findExercise();
+    jest.spyOn(account.audioFiles, 'download').mockImplementationOnce(async () => {
+      await device.setOnline(false);
+      throw new Error('Connection reset');
+    });
+
+    await expect(downloadExercise(account, exercise)).rejects.toMatchObject({ reason: 'offline' });
+  });
+
+  it('keep the stored recording when the server refuses its replacement', async () => {
+    const { account, target } = await prepareAttempt();
+    await downloadExercise(account, target.exercise);
+    const storedDownloads = await listDownloads(account);
+    await changeStoredSet(account, {
+      audioFileName: 'new.mp3',
+      audioUrl: `${audioServer.origin}/new.mp3`,
+    });
+    audioServer.queueReplies({ status: 503 });
+
+    await expect(downloadExercise(account, target.exercise)).rejects.toMatchObject({
+      reason: 'audio-failed',
+    });
+
+    expect(await listDownloads(account)).toEqual(storedDownloads);
+  });
+
   it.each([
     ['https://example.com/a.m4a?signature=x.mp3', 'id_7.m4a'],
     ['https://example.com/a.mp3', 'id_7.mp3'],
@@ -113,6 +140,24 @@ describe('submissions', () => {
     await submitAnswers(account, target, submission);
 
     expect(await getAnswerDraft(account.database, target)).toEqual({ choices: {}, durationSec: 0 });
+  });
+
+  it('save no attempt and keep the draft when a write fails midway', async () => {
+    const { account, target, submission } = await prepareAttempt();
+    const draft = { choices: { question: 1 }, durationSec: 20 };
+    await extendAnswerDraft(account, target, draft);
+    await account.database.write('user', (transaction) =>
+      transaction.run(
+        "CREATE TRIGGER diskFull BEFORE INSERT ON mistakes BEGIN SELECT raise(ABORT, 'full'); END",
+      ),
+    );
+
+    await expect(submitAnswers(account, target, submission)).rejects.toMatchObject({
+      message: 'full',
+    });
+
+    expect(await getRecord(account.database, 'attempts', 'attempt')).toBeNull();
+    expect(await getAnswerDraft(account.database, target)).toEqual(draft);
   });
 
   it('save one attempt when repeated with the same attemptId', async () => {
