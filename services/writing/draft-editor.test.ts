@@ -86,6 +86,17 @@ describe('saving', () => {
     });
   });
 
+  it('clears the error of a failed first read on reloading', async () => {
+    const account = await new TestDevice().openAccount(await createLearner());
+    const editor = new DraftEditor(account, TASK_ID);
+    jest.spyOn(account.database, 'getAll').mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+    await editor.reloadDraft();
+
+    await editor.reloadDraft();
+
+    expect(editor.store.getState()).toMatchObject({ isLoaded: true, error: null });
+  });
+
   it('keeps the text and reports a failed save', async () => {
     const { account, editor, writeText } = await openPhone(await createLearner());
     jest.spyOn(account, 'editRecords').mockRejectedValueOnce(new Error('Disk is full'));

@@ -109,7 +109,13 @@ export class DraftEditor {
     this.baseText = baseText;
     this.savedText = text;
     if (!state.isLoaded) {
-      return this.store.setState({ isLoaded: true, text, conflictText, saveStatus: 'saved' });
+      return this.store.setState({
+        isLoaded: true,
+        text,
+        conflictText,
+        saveStatus: 'saved',
+        error: null,
+      });
     }
     const saveStatus = text === state.text ? state.saveStatus : statusIfReplaced;
     this.store.setState({ text, conflictText, saveStatus });
