@@ -6,6 +6,7 @@ import { Screen } from '@/components/screen';
 import { AppError } from '@/domain/app-error';
 import type { CatalogName } from '@/domain/content/manifest';
 import { useCatalog } from '@/hooks/use-catalog';
+import { useRefreshBySync } from '@/hooks/use-sync-status';
 import type { CatalogItem } from '@/services/content/content-service';
 
 interface CatalogItemViewProps<Name extends CatalogName> {
@@ -24,12 +25,13 @@ export function CatalogItemView<Name extends CatalogName>({
   children,
 }: CatalogItemViewProps<Name>): ReactElement {
   const catalog = useCatalog(catalogName);
+  const refreshBySync = useRefreshBySync();
   const item = catalog.data?.find(({ id }) => id === itemId);
   if (item) return children(item);
   return (
     <Screen header={<BackHeader title={title} />}>
       <QueryView query={catalog}>
-        {() => <ErrorState error={new AppError('not-found')} onRetry={() => catalog.refetch()} />}
+        {() => <ErrorState error={new AppError('not-found')} onRetry={refreshBySync} />}
       </QueryView>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -7,9 +7,11 @@ import { FadeIn } from '@/components/animations';
 import { Button } from '@/components/button';
 import { Row } from '@/components/layout';
 import { spacing } from '@/constants/theme';
+import { useDependencies } from '@/contexts/dependencies-context';
 import { countUnanswered } from '@/domain/exercise';
 import type { AnswerSheet } from '@/hooks/exercises/use-answer-sheet';
 import { useNextExercise } from '@/hooks/exercises/use-exercise-queries';
+import { createTapGuard } from '@/services/words/tap-guard';
 
 import { ExerciseOverview } from './exercise-overview';
 import { QuestionView } from './question-view';
@@ -74,8 +76,21 @@ export function AnswerSheetView({ sheet, children }: AnswerSheetViewProps): Reac
 
 export function AnswerSheetActions({ sheet }: { sheet: AnswerSheet }): ReactElement {
   const { t } = useTranslation();
+  const { clock } = useDependencies();
+  // The result's buttons replace Submit, so a double tap would dismiss the explanations.
+  const [acceptTap] = useState(() => createTapGuard(clock));
+  const guardPress = (onPress: () => unknown) => (): void => {
+    if (acceptTap()) onPress();
+  };
   const { questions, choices, result } = sheet;
-  if (result) return <ResultActions sheet={sheet} hasMistakes={result.wrongIds.length > 0} />;
+  if (result)
+    return (
+      <ResultActions
+        sheet={sheet}
+        hasMistakes={result.wrongIds.length > 0}
+        guardPress={guardPress}
+      />
+    );
 
   const total = questions.length;
   const answered = total - countUnanswered(questions, choices);
@@ -83,18 +98,18 @@ export function AnswerSheetActions({ sheet }: { sheet: AnswerSheet }): ReactElem
     <Button
       label={t('exercises.submit', { answered, total })}
       isBusy={sheet.isSubmitting}
-      onPress={() => void sheet.submit()}
+      onPress={guardPress(sheet.submit)}
     />
   );
 }
 
-function ResultActions({
-  sheet,
-  hasMistakes,
-}: {
+interface ResultActionsProps {
   sheet: AnswerSheet;
   hasMistakes: boolean;
-}): ReactElement {
+  guardPress(onPress: () => void): () => void;
+}
+
+function ResultActions({ sheet, hasMistakes, guardPress }: ResultActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const nextExercise = useNextExercise(sheet.exercise);
@@ -108,18 +123,22 @@ function ResultActions({
         <Button
           variant="secondary"
           label={t(isAttempt ? 'exercises.again' : 'exercises.retryRemaining')}
-          onPress={sheet.restart}
+          onPress={guardPress(sheet.restart)}
           style={styles.action}
         />
       )}
       {isAttempt && nextExercise ? (
         <Button
           label={t('exercises.next')}
-          onPress={() => openExercise(nextExercise.id)}
+          onPress={guardPress(() => openExercise(nextExercise.id))}
           style={styles.action}
         />
       ) : (
-        <Button label={t('exercises.done')} onPress={navigation.goBack} style={styles.action} />
+        <Button
+          label={t('exercises.done')}
+          onPress={guardPress(navigation.goBack)}
+          style={styles.action}
+        />
       )}
     </Row>
   );

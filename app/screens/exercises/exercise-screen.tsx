@@ -6,15 +6,13 @@ import { EmptyState } from '@/components/empty-state';
 import { BackHeader } from '@/components/headers';
 import { ErrorState, Skeleton } from '@/components/query-view';
 import { Screen } from '@/components/screen';
-import { AppError } from '@/domain/app-error';
 import type { QueryState } from '@/domain/query-state';
 import { useAnswerSheet } from '@/hooks/exercises/use-answer-sheet';
 import { useMistakeIds, useQuestionSet } from '@/hooks/exercises/use-exercise-queries';
-import { useCatalog } from '@/hooks/use-catalog';
 import { usePremiumLock } from '@/hooks/use-premium-lock';
-import { useRefreshBySync } from '@/hooks/use-sync-status';
-import type { AnswerMode, AnswerTarget } from '@/services/exercises/attempt-service';
+import type { AnswerTarget } from '@/services/exercises/attempt-service';
 
+import { CatalogItemView } from '../catalog-item-view';
 import { ListeningExercise } from './listening-exercise';
 import { NoMistakesState } from './mistakes-screen';
 import { ReadingExercise } from './reading-exercise';
@@ -22,47 +20,41 @@ import { ReadingExercise } from './reading-exercise';
 type ExerciseRouteProps = StaticScreenProps<{ exerciseId: string }>;
 
 export function ExerciseScreen({ route }: ExerciseRouteProps): ReactElement {
-  return <ExerciseGate exerciseId={route.params.exerciseId} mode="attempt" />;
+  return (
+    <CatalogItemView catalogName="exercises" itemId={route.params.exerciseId} title="">
+      {(exercise) => <MembershipGate exercise={exercise} mode="attempt" />}
+    </CatalogItemView>
+  );
 }
 
 /** Asks only the exercise's questions that are in the mistake book. */
 export function MistakeRetryScreen({ route }: ExerciseRouteProps): ReactElement {
-  return <ExerciseGate exerciseId={route.params.exerciseId} mode="retry" />;
+  return (
+    <CatalogItemView catalogName="exercises" itemId={route.params.exerciseId} title="">
+      {(exercise) => <MembershipGate exercise={exercise} mode="retry" />}
+    </CatalogItemView>
+  );
 }
 
-/** Finds the exercise and checks the membership, which also locks a copy that is on the phone. */
-function ExerciseGate({
-  exerciseId,
-  mode,
-}: {
-  exerciseId: string;
-  mode: AnswerMode;
-}): ReactElement {
+/** Also locks a premium exercise that is stored on the phone. */
+function MembershipGate({ exercise, mode }: AnswerTarget): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const catalog = useCatalog('exercises');
-  const refreshBySync = useRefreshBySync();
   const isLocked = usePremiumLock();
-  const exercise = catalog.data?.find(({ id }) => id === exerciseId);
+  if (!isLocked(exercise))
+    return <OpenExercise key={exercise.id} exercise={exercise} mode={mode} />;
 
-  if (!catalog.data) return <PendingScreen query={catalog} />;
-  if (!exercise) {
-    return <PendingScreen query={{ error: new AppError('not-found'), refetch: refreshBySync }} />;
-  }
-  if (isLocked(exercise)) {
-    return (
-      <StateScreen title={exercise.title}>
-        <EmptyState
-          icon="lock-closed"
-          tone={exercise.kind}
-          title={t('exercises.lockedTitle')}
-          hint={t('errors.locked')}
-          action={{ label: t('common.unlock'), onPress: () => navigation.navigate('Store') }}
-        />
-      </StateScreen>
-    );
-  }
-  return <OpenExercise key={exerciseId} exercise={exercise} mode={mode} />;
+  return (
+    <StateScreen title={exercise.title}>
+      <EmptyState
+        icon="lock-closed"
+        tone={exercise.kind}
+        title={t('exercises.lockedTitle')}
+        hint={t('errors.locked')}
+        action={{ label: t('common.unlock'), onPress: () => navigation.navigate('Store') }}
+      />
+    </StateScreen>
+  );
 }
 
 function OpenExercise({ exercise, mode }: AnswerTarget): ReactElement {
@@ -90,18 +82,12 @@ function OpenExercise({ exercise, mode }: AnswerTarget): ReactElement {
   return <ListeningExercise sheet={sheet} questionSet={questionSet} />;
 }
 
-function StateScreen({
-  title = '',
-  children,
-}: {
-  title?: string;
-  children: ReactNode;
-}): ReactElement {
+function StateScreen({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return <Screen header={<BackHeader title={title} />}>{children}</Screen>;
 }
 
 interface PendingScreenProps {
-  title?: string;
+  title: string;
   query: Omit<QueryState<unknown>, 'data'>;
 }
 
