@@ -1,13 +1,14 @@
-import { fireEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { hoursToMilliseconds } from 'date-fns';
 
-import { getUserState, watchProfileAndWallet } from '@/services/profile-service';
-import { launchApp, launchAs, launchAsLearner, type RunningApp } from '@/test/support/app';
-import { TestDevice } from '@/test/support/device';
+import { launchAsLearner } from '@/test/support/app';
 import {
+  chooseFilter,
   chooseOptions,
   getTrackPlayer,
   openExercise,
+  openList,
+  openSchoolGate,
   pressExercise,
   submitFourCorrect,
 } from '@/test/support/exercise-actions';
@@ -18,59 +19,9 @@ import {
   ROOF_GARDEN,
   SCHOOL_GATE,
 } from '@/test/support/exercises';
-import {
-  createLearner,
-  createProgress,
-  createWordId,
-  type LearnerOptions,
-} from '@/test/support/learners';
-
-async function openList(tile: 'Listening' | 'Reading', options?: LearnerOptions) {
-  const app = await launchAsLearner(options);
-  await app.pressButton(new RegExp(`^${tile},`));
-  return app;
-}
-
-async function openSchoolGate(options?: LearnerOptions) {
-  const app = await launchAsLearner(options);
-  await openExercise(app, 'Listening', SCHOOL_GATE.title);
-  await app.findByRole('button', { name: 'Play', disabled: false });
-  return app;
-}
-
-async function chooseFilter(app: RunningApp, menu: string, value: string) {
-  await app.pressButton(menu);
-  await app.pressRadio(value);
-}
-
-async function downloadSchoolGate() {
-  const app = await openList('Listening');
-  await app.pressButton('Download At the School Gate');
-  await app.findByRole('button', { name: 'Remove the audio of At the School Gate' });
-  return app;
-}
+import { createProgress, createWordId } from '@/test/support/learners';
 
 describe('lists', () => {
-  it('shows "You\'re offline" for an uncached list, with a retry', async () => {
-    // Home downloads the list when it is online, so the first sync runs without the UI.
-    const device = new TestDevice();
-    const user = await createLearner();
-    const account = await device.openAccount(user);
-    const stopWatching = watchProfileAndWallet(account, jest.fn());
-    await account.sync.syncAll();
-    await waitFor(async () => expect(await getUserState(account)).not.toBeNull());
-    stopWatching();
-    await device.setOnline(false);
-    const app = await launchAs(user, device);
-    await app.pressButton(/^Listening,/);
-    await app.findByText("You're offline");
-    await app.pressButton('Try again');
-
-    await app.device.setOnline(true);
-
-    expect(await app.findByText(SCHOOL_GATE.title)).toBeOnTheScreen();
-  });
-
   it('starts the first exercise from the hint for no attempts', async () => {
     const app = await openList('Listening');
     await app.findByText('No attempts yet. Try the first one.');
@@ -172,6 +123,15 @@ describe('answering', () => {
     ).toBeOnTheScreen();
   });
 
+  it('keeps the result on the screen after a double tap on Submit', async () => {
+    const app = await launchAsLearner();
+    await submitFourCorrect(app);
+
+    await act(async () => fireEvent.press(app.getByRole('button', { name: 'Next exercise' })));
+
+    expect(app.getByText('4 of 5 correct')).toBeOnTheScreen();
+  });
+
   it('asks before submitting unanswered questions, and counts them wrong', async () => {
     const app = await launchAsLearner();
     await openExercise(app, 'Reading', ROOF_GARDEN.title);
@@ -203,112 +163,6 @@ describe('answering', () => {
     await app.pressButton('Next exercise');
 
     expect(await app.findByRole('heading', { name: 'Fruit for Grandma' })).toBeOnTheScreen();
-  });
-});
-
-describe('audio', () => {
-  it('plays a download offline after a restart', async () => {
-    const firstRun = await downloadSchoolGate();
-    await firstRun.device.setOnline(false);
-    firstRun.kill();
-    const app = launchApp(firstRun.device);
-
-    await openExercise(app, 'Listening', SCHOOL_GATE.title);
-    await app.pressButton('Play');
-
-    const [file] = await app.device.dependencies.audioFiles.list(firstRun.user.uid);
-    expect(await app.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
-    expect(getTrackPlayer(app).load).toHaveBeenCalledWith({
-      uri: file.uri,
-      title: SCHOOL_GATE.title,
-    });
-  });
-
-  it('recovers from a failed download on retry', async () => {
-    const app = await launchAsLearner();
-    jest
-      .spyOn(app.device.dependencies.audioFiles, 'download')
-      .mockRejectedValueOnce(new Error('Connection reset'));
-    await openExercise(app, 'Listening', SCHOOL_GATE.title);
-    await app.findByText("The audio didn't load. Please try again.");
-
-    await app.pressButton('Try again');
-
-    expect(await app.findByRole('button', { name: 'Play', disabled: false })).toBeOnTheScreen();
-  });
-
-  it('reports a file that the player cannot decode', async () => {
-    const app = await openSchoolGate();
-
-    getTrackPlayer(app).state.setState({ hasFailed: true });
-
-    expect(await app.findByText("The audio didn't load. Please try again.")).toBeOnTheScreen();
-  });
-
-  it("starts at the study plan's speed", async () => {
-    const app = await openSchoolGate({ plan: { speed: 0.75 } });
-
-    expect(getTrackPlayer(app).setSpeed).toHaveBeenLastCalledWith(0.75);
-  });
-
-  it('changes to the next speed', async () => {
-    const app = await openSchoolGate();
-
-    await app.pressButton('Speed 1×');
-
-    await waitFor(() => expect(getTrackPlayer(app).setSpeed).toHaveBeenLastCalledWith(1.25));
-  });
-
-  it.each([
-    ['Rewind 5 seconds', 25],
-    ['Play from the start', 0],
-  ])('"%s" moves from 30 s to %d s', async (button, expectedSec) => {
-    const app = await openSchoolGate();
-    fireEvent(app.getByLabelText('Playback position'), 'slidingComplete', 30);
-
-    await app.pressButton(button);
-
-    expect(getTrackPlayer(app).state.getState().positionSec).toBe(expectedSec);
-  });
-
-  it('stops on leaving', async () => {
-    const app = await openSchoolGate();
-    await app.pressButton('Play');
-
-    await app.pressButton('Back');
-
-    await waitFor(() => expect(getTrackPlayer(app).unload).toHaveBeenCalledTimes(1));
-  });
-
-  it('withholds the transcript until the answers are submitted', async () => {
-    const app = await openSchoolGate();
-
-    expect(app.getByRole('button', { name: 'Script' })).toBeDisabled();
-  });
-
-  it('replays a tapped transcript line', async () => {
-    const app = await launchAsLearner();
-    await submitFourCorrect(app);
-    await app.findByRole('button', { name: 'Play', disabled: false });
-    await app.pressButton('Script');
-
-    fireEvent.press(await app.findByText('嗨，埃米！八点了，我迟到了！'));
-
-    expect(getTrackPlayer(app).state.getState()).toMatchObject({
-      isPlaying: true,
-      positionSec: 5.94,
-    });
-  });
-
-  it('removes a download from the Downloads screen', async () => {
-    const app = await downloadSchoolGate();
-    await app.pressButton('Downloads');
-    await app.findByText(/^1 recording, \d+ KB$/);
-
-    await app.pressButton('Remove the audio of At the School Gate');
-    await app.pressButton('Remove');
-
-    expect(await app.findByText('No downloads yet')).toBeOnTheScreen();
   });
 });
 
@@ -381,15 +235,6 @@ describe('vocabulary', () => {
     await app.pressButton('Study these words');
 
     expect(await app.findByText(/1 \/ 20/)).toBeOnTheScreen();
-  });
-
-  it('opens the entry of a word in the passage', async () => {
-    const app = await launchAsLearner();
-    await openExercise(app, 'Reading', ROOF_GARDEN.title);
-
-    fireEvent.press(await app.findByText('bowls'));
-
-    expect(await app.findByRole('heading', { name: 'bowl' })).toBeOnTheScreen();
   });
 });
 

@@ -106,7 +106,7 @@ it('pronounces the word of a listening question', async () => {
   expect(app.device.dependencies.speech.speak).toHaveBeenCalledWith('library', { accent: 'us' });
 });
 
-it('reveals the correct option when the learner gives up', async () => {
+it('reveals the correct option when the question is skipped', async () => {
   const app = await openLibraryDrills();
   await app.pressButton(/^Listen and choose/);
 

@@ -1,5 +1,24 @@
-import type { RunningApp } from './app';
+import { launchAsLearner, type RunningApp } from './app';
 import { SCHOOL_GATE } from './exercises';
+import type { LearnerOptions } from './learners';
+
+export async function openList(tile: 'Listening' | 'Reading', options?: LearnerOptions) {
+  const app = await launchAsLearner(options);
+  await app.pressButton(new RegExp(`^${tile},`));
+  return app;
+}
+
+export async function openSchoolGate(options?: LearnerOptions) {
+  const app = await launchAsLearner(options);
+  await openExercise(app, 'Listening', SCHOOL_GATE.title);
+  await app.findByRole('button', { name: 'Play', disabled: false });
+  return app;
+}
+
+export async function chooseFilter(app: RunningApp, menuName: string, value: string) {
+  await app.pressButton(menuName);
+  await app.pressRadio(value);
+}
 
 /** Opens an exercise that is among the first rows of its list, starting from Home. */
 export async function openExercise(app: RunningApp, tile: 'Listening' | 'Reading', title: string) {

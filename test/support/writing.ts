@@ -1,14 +1,10 @@
 import { createItemId } from '@/scripts/content/ids';
 
 import type { RunningApp } from './app';
+import { chooseFilter } from './exercise-actions';
 
 /** The bundled task "A Book I Love", of 50 to 80 words. */
 export const BOOK_TASK_ID = createItemId('writing', 'a-book-i-love');
-
-export async function chooseFilter(app: RunningApp, menuName: string, value: string) {
-  await app.pressButton(menuName);
-  await app.pressRadio(value);
-}
 
 /** Goes from Home to the editor of `BOOK_TASK_ID`, and returns its input. */
 export async function openBookTask(app: RunningApp) {

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { createItemId } from '@/scripts/content/ids';
 
+import { denyCapture } from '../support/permissions';
 import { type Phone, test } from '../support/phone';
 
 const LEARNER_LINE_COUNT = 5;
@@ -55,9 +56,7 @@ test('scenario dialogue', async ({ phone }) => {
 
 test('scenarios without network, voice or microphone', async ({ phone }) => {
   const { t } = phone;
-  await phone.page.addInitScript(() => {
-    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('Denied'));
-  });
+  await denyCapture(phone.page, 'audio');
   await phone.signInAsLearner();
   await phone.pressButton(`${t('scenarios.title')},`);
   await phone.expectText(t('common.all'));
