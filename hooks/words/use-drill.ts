@@ -46,6 +46,8 @@ export interface Drill {
   missedWordIds: string[];
   submitResponse(response: string): void;
   showNextQuestion(): void;
+  /** Returns false for the second tap of a double tap. */
+  acceptTap(): boolean;
 }
 
 /** Keeps `initialQuestions`, so that a content update cannot reorder a running drill. */
@@ -54,7 +56,7 @@ export function useDrill(kind: DrillKind, initialQuestions: DrillQuestion[]): Dr
   const [questions] = useState(initialQuestions);
   const [questionIndex, setQuestionIndex] = useState(0);
   const [answers, setAnswers] = useState<DrillAnswer[]>([]);
-  // Next takes the position of Check, so a double tap would skip the correction.
+  // Check, Next and Done share a position, so a double tap would skip a correction or the result.
   const [acceptTap] = useState(() => createTapGuard(clock));
   const question = questions[questionIndex];
   const answer = answers[questionIndex];
@@ -69,6 +71,7 @@ export function useDrill(kind: DrillKind, initialQuestions: DrillQuestion[]): Dr
     missedWordIds: questions.flatMap(({ word }, index) =>
       answers[index]?.isCorrect === false ? [word.id] : [],
     ),
+    acceptTap,
     submitResponse(response) {
       if (!question || answer || !acceptTap()) return;
       const isCorrect =

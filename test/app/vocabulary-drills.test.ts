@@ -1,3 +1,5 @@
+import { act, fireEvent } from '@testing-library/react-native';
+
 import { AppError } from '@/domain/app-error';
 import { adminFirestore } from '@/test/support/admin';
 import { expectUploaded, launchAsLearner, type RunningApp } from '@/test/support/app';
@@ -141,6 +143,16 @@ it('stars a missed word on request, and writes no progress', async () => {
   await expectUploaded(app, `${userPath}/starredWords/${wordId}`, { isDeleted: false });
   const progress = await adminFirestore.doc(`${userPath}/wordProgress/${wordId}`).get();
   expect(progress.data()).toMatchObject({ stage: 3, lapses: 2, updatedAt: 1 });
+});
+
+it('keeps the result on the screen after a double tap on Results', async () => {
+  const app = await misspellLibrary();
+  await app.pressButton('Results');
+  await app.findByText('0 of 1 correct');
+
+  await act(async () => fireEvent.press(app.getByRole('button', { name: 'Done' })));
+
+  expect(app.getByText('0 of 1 correct')).toBeOnTheScreen();
 });
 
 it('retries the missed words from the result', async () => {

@@ -45,7 +45,11 @@ export function DrillResult({ drill, wordIds }: DrillResultProps): ReactElement 
             onPress={restartDrill}
             style={styles.button}
           />
-          <Button label={t('words.done')} onPress={navigation.goBack} style={styles.button} />
+          <Button
+            label={t('words.done')}
+            onPress={() => drill.acceptTap() && navigation.goBack()}
+            style={styles.button}
+          />
         </Row>
       }
     >
