@@ -25,6 +25,7 @@ export const exercises = {
   questionCount_one: '1 question',
   bestScore: 'Best score {{score}}',
   lockedTitle: 'For members',
+  lockedHint: 'A membership opens every listening and reading exercise.',
 
   coverage: '{{percent}}% of words known',
   previewWords: 'Learn {{count}} new words first',

@@ -25,6 +25,7 @@ export const exercises = {
   questionCount_one: '{{count}} 题',
   bestScore: '最高 {{score}} 分',
   lockedTitle: '会员专享',
+  lockedHint: '开通会员，全部听力和阅读都能练',
 
   coverage: '你认识 {{percent}}% 的词',
   previewWords: '先学 {{count}} 个生词',

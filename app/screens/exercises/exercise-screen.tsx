@@ -50,7 +50,7 @@ function MembershipGate({ exercise, mode }: AnswerTarget): ReactElement {
         icon="lock-closed"
         tone={exercise.kind}
         title={t('exercises.lockedTitle')}
-        hint={t('errors.locked')}
+        hint={t('exercises.lockedHint')}
         action={{ label: t('common.unlock'), onPress: () => navigation.navigate('Store') }}
       />
     </StateScreen>
