@@ -35,11 +35,16 @@ export interface BookingForm {
   isSummaryShared: boolean;
   setIsSummaryShared(isShared: boolean): void;
   isPending: boolean;
+  /** True while the server may hold a booking with these choices, which a retry cannot change. */
+  isLocked: boolean;
   error: Error | null;
   submit(onBooked: (sessionId: string) => void): void;
-  /** Forgets the last attempt and its error. */
+  /** Clears the last attempt and its error. */
   reset(): void;
 }
+
+/** The failures after which the server may still have booked the slot. */
+const UNCONFIRMED_REASONS = ['timeout', 'unreachable'];
 
 function getCost(wallet: Wallet, startAt: number): BookingCost | null {
   const source = getChargeSource(wallet, startAt);
@@ -54,6 +59,7 @@ export function useBookingForm({ tutor, slot, preferredTopic }: SlotSelection): 
   const currentCost = getCost(useWallet(), slot.startAt);
   const [chosenTopic, setTopic] = useState(preferredTopic);
   const [isSummaryShared, setIsSummaryShared] = useState(false);
+  const [isUnconfirmed, setIsUnconfirmed] = useState(false);
   const summaryQuery = useServerQuery(['learnerSummary'], () =>
     loadLearnerSummary(account, profile),
   );
@@ -62,6 +68,11 @@ export function useBookingForm({ tutor, slot, preferredTopic }: SlotSelection): 
 
   const booking = useMutation<{ sessionId: string }, Error, { cost: BookingCost | null }>({
     mutationFn: () => bookSlot(account, { slotId: slot.id, topic, learnerSummary }),
+    onError(error) {
+      // An offline attempt sends nothing, so it leaves the previous attempt unconfirmed.
+      if (hasReason(error, 'offline')) return;
+      setIsUnconfirmed(UNCONFIRMED_REASONS.some((reason) => hasReason(error, reason)));
+    },
   });
   // The wallet can show the charge before the reply arrives, or when the reply is lost. Keeping
   // the submitted cost lets the learner repeat the call instead of being sent to the store.
@@ -76,6 +87,7 @@ export function useBookingForm({ tutor, slot, preferredTopic }: SlotSelection): 
     isSummaryShared,
     setIsSummaryShared,
     isPending: booking.isPending,
+    isLocked: booking.isPending || isUnconfirmed,
     error: isOutOfCredit ? null : booking.error,
     submit: (onBooked) =>
       booking.mutate({ cost }, { onSuccess: ({ sessionId }) => onBooked(sessionId) }),

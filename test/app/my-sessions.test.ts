@@ -6,6 +6,7 @@ import { adminFirestore, readDocument } from '@/test/support/admin';
 import { expectUploaded, launchAsLearner } from '@/test/support/app';
 import { launchAsSessionLearner, openMySessions, openOnlySession } from '@/test/support/booking';
 import { createWordId } from '@/test/support/learners';
+import { dropNextReply } from '@/test/support/lost-reply';
 import {
   createBookedSession,
   createCompletedSession,
@@ -119,6 +120,17 @@ describe('upcoming session', () => {
     expect(await getWallet(app.user.uid)).toMatchObject({ credits: 0 });
   });
 
+  it('shows the refunded cancellation when its reply times out', async () => {
+    const { app } = await openBookedSession();
+    dropNextReply('cancelSession');
+
+    await app.pressButton('Cancel session');
+    await app.pressButton('Yes, cancel');
+
+    await app.findByText('You cancelled this session. It was returned to your balance.');
+    expect(await getWallet(app.user.uid)).toMatchObject({ credits: 1 });
+  });
+
   it("asks again when the server's clock denies the refund that a slow phone clock promised", async () => {
     const { app, sessionId } = await openBookedSession({ startsInMs: hoursToMilliseconds(1) });
     app.device.clock.advance(-hoursToMilliseconds(2));
@@ -134,6 +146,7 @@ describe('upcoming session', () => {
 describe('past session', () => {
   it('says that an absent tutor led to a refund', async () => {
     const { app, sessionId } = await openBookedSession();
+    await app.findByRole('button', { name: 'Cancel session' });
 
     await adminFirestore
       .doc(`sessions/${sessionId}`)

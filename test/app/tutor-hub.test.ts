@@ -20,6 +20,7 @@ import {
 } from '@/test/support/booking';
 import { TestDevice } from '@/test/support/device';
 import { createProgress, createWordId } from '@/test/support/learners';
+import { dropNextReply } from '@/test/support/lost-reply';
 import { createSeparateProject } from '@/test/support/separate-project';
 import {
   createBookedSession,
@@ -86,6 +87,18 @@ async function confirmBooking(app) {
   await app.pressButton('Confirm booking');
   await app.findByRole('button', { name: 'Cancel session' });
   return (await listSessions(app.user)).find(({ status }) => status === 'booked');
+}
+
+/** Confirms a booking that the server completes, with a reply that never reaches the app. */
+async function confirmWithLostReply() {
+  const app = await launchAsLearner({ wallet: { credits: 1 } });
+  await openConfirmation(app, await createFreeTutor());
+  await app.findByText('Share my study summary');
+  await app.findByLabelText('Workplace');
+  dropNextReply('bookSlot');
+  await app.pressButton('Confirm booking');
+  await app.findByText('The server is taking too long. Please try again.');
+  return app;
 }
 
 describe('tutor list', () => {
@@ -227,6 +240,35 @@ describe('confirmation', () => {
     await app.findByText('¥298');
     await adminFirestore.doc(`wallets/${app.user.uid}`).update({ credits: 5 });
     await app.pressButton('Back');
+
+    expect(await confirmBooking(app)).toMatchObject({ slotId: tutor.slotId });
+  });
+
+  it('opens the one session on a retry after a timeout that spent the last credit', async () => {
+    const app = await confirmWithLostReply();
+    await app.findByRole('button', { name: '0 sessions left' });
+
+    await confirmBooking(app);
+
+    expect(await listSessions(app.user)).toHaveLength(1);
+  });
+
+  it('locks the topic and the sharing choice after a timeout', async () => {
+    const app = await confirmWithLostReply();
+
+    expect(app.getByRole('checkbox', { name: /Share my study summary/ })).toBeDisabled();
+    expect(app.queryByLabelText('Workplace')).toBeNull();
+  });
+
+  it('books after reconnecting when the first attempt was offline', async () => {
+    const tutor = await createFreeTutor();
+    const app = await launchAsLearner({ wallet: { credits: 1 } });
+    await openConfirmation(app, tutor);
+    await app.device.setOnline(false);
+    await app.pressButton('Confirm booking');
+    await app.findAllByText("You're offline. Connect and try again.");
+
+    await app.device.setOnline(true);
 
     expect(await confirmBooking(app)).toMatchObject({ slotId: tutor.slotId });
   });

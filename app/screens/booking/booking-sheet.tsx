@@ -6,6 +6,7 @@ import { AppText } from '@/components/app-text';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
+import { ChipRow } from '@/components/chip-row';
 import { EmptyState } from '@/components/empty-state';
 import { Column, Row } from '@/components/layout';
 import { ErrorNotice, Notice } from '@/components/notice';
@@ -117,8 +118,8 @@ function BookingTerms({ selection: { tutor, slot }, form }: BookingTermsProps): 
         <AppText variant="tag" color={colors.textSecondary}>
           {t('booking.confirmation.topic')}
         </AppText>
-        <Row gap="sm" isWrapping style={{ rowGap: 0 }}>
-          {tutor.topics.map((topic) => (
+        <ChipRow>
+          {(form.isLocked ? [form.topic] : tutor.topics).map((topic) => (
             <Chip
               key={topic}
               label={t(`common.topics.${topic}`)}
@@ -127,7 +128,7 @@ function BookingTerms({ selection: { tutor, slot }, form }: BookingTermsProps): 
               onPress={() => form.setTopic(topic)}
             />
           ))}
-        </Row>
+        </ChipRow>
       </Column>
       {cost && (
         <Notice

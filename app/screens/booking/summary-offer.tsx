@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/app-text';
 import { Card, Divider } from '@/components/card';
-import { Icon } from '@/components/icon';
+import { CheckboxMark } from '@/components/checkbox-mark';
 import { Column, Row } from '@/components/layout';
 import { Skeleton } from '@/components/query-view';
 import { Touchable } from '@/components/touchable';
@@ -16,7 +16,7 @@ import { SummaryDetails } from './summary-details';
 /** The offer to share the learner's summary, above what it would share. */
 export function SummaryOffer({ form }: { form: BookingForm }): ReactElement {
   const { t } = useTranslation();
-  const { summaryQuery, isSummaryShared, setIsSummaryShared, isPending } = form;
+  const { summaryQuery, isSummaryShared, setIsSummaryShared, isLocked } = form;
   if (!summaryQuery.data) {
     return summaryQuery.error ? <RetryNotice query={summaryQuery} /> : <Skeleton heights={[140]} />;
   }
@@ -25,15 +25,11 @@ export function SummaryOffer({ form }: { form: BookingForm }): ReactElement {
       <Touchable
         role="checkbox"
         aria-checked={isSummaryShared}
-        disabled={isPending}
+        disabled={isLocked}
         onPress={() => setIsSummaryShared(!isSummaryShared)}
       >
         <Row style={{ minHeight: sizes.touchTarget }}>
-          <Icon
-            name={isSummaryShared ? 'checkbox' : 'square-outline'}
-            size={26}
-            color={isSummaryShared ? colors.accent : colors.textSecondary}
-          />
+          <CheckboxMark isChecked={isSummaryShared} />
           <Column gap="xs" isFlexible>
             <AppText variant="label">{t('booking.summary.share')}</AppText>
             <AppText variant="caption" color={colors.textSecondary}>
