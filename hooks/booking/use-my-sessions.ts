@@ -5,6 +5,12 @@ import type { Session } from '@/domain/session';
 import type { PagedQuery } from '../use-server-query';
 import { usePastSessions, useUpcomingSessions } from './use-sessions';
 
+/** A session that has just ended can be in both lists until the listener reports the change. */
+function mergeSessions(upcoming: Session[], past: Session[]): Session[] {
+  const pastIds = new Set(past.map(({ id }) => id));
+  return [...upcoming.filter(({ id }) => !pastIds.has(id)), ...past];
+}
+
 /** Lists the upcoming sessions, the earliest first, and then pages through the past ones. */
 export function useMySessions(): PagedQuery<Session> {
   const upcoming = useUpcomingSessions();
@@ -22,7 +28,7 @@ export function useMySessions(): PagedQuery<Session> {
 
   return {
     ...past,
-    data: upcoming.data && past.data && [...upcoming.data, ...past.data],
+    data: upcoming.data && past.data && mergeSessions(upcoming.data, past.data),
     error: upcoming.error ?? past.error,
     refetch() {
       if (upcoming.error) upcoming.refetch();
