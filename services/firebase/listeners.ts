@@ -3,6 +3,7 @@ import {
   type DocumentSnapshot,
   onSnapshot,
   type Query,
+  type SnapshotMetadata,
 } from 'firebase/firestore';
 import type { z } from 'zod';
 
@@ -17,8 +18,13 @@ export interface Observer<T> {
 
 export type Unsubscribe = () => void;
 
-// Offline, Firestore reports an empty cache as a result, so only server snapshots are passed on.
+// The server's confirmation of a snapshot changes only its metadata.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
+/** Firestore also reports its cache, which is empty offline, and writes that may never arrive. */
+function isConfirmed({ fromCache, hasPendingWrites }: SnapshotMetadata): boolean {
+  return !fromCache && !hasPendingWrites;
+}
 
 /** Parses the fields of `snapshot`, with its `id` added. */
 export function parseSnapshot<T>(snapshot: DocumentSnapshot, schema: z.ZodType<T>): T {
@@ -41,7 +47,7 @@ export function watchDocument<T>(
 ): Unsubscribe {
   return onSnapshot(reference, LISTEN_OPTIONS, {
     next: (snapshot) => {
-      if (snapshot.metadata.fromCache) return;
+      if (!isConfirmed(snapshot.metadata)) return;
       notifyObserver(observer, () => (snapshot.exists() ? parseSnapshot(snapshot, schema) : null));
     },
     error: (error) => observer.onError(toAppError(error)),
@@ -56,7 +62,7 @@ export function watchQuery<T>(
 ): Unsubscribe {
   return onSnapshot(query, LISTEN_OPTIONS, {
     next: (snapshot) => {
-      if (snapshot.metadata.fromCache) return;
+      if (!isConfirmed(snapshot.metadata)) return;
       notifyObserver(observer, () => snapshot.docs.map((item) => parseSnapshot(item, schema)));
     },
     error: (error) => observer.onError(toAppError(error)),

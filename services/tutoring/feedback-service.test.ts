@@ -1,0 +1,49 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { createFeedbackDraft } from '@/domain/feedback-draft';
+import { TestDevice } from '@/test/support/device';
+import { createBookedSession, FEEDBACK_FORM, getSession } from '@/test/support/tutoring';
+
+import {
+  getFeedbackDraft,
+  saveFeedbackDraft,
+  sendFeedback,
+  watchRecentSentFeedback,
+} from './feedback-service';
+import { watchFeedback } from './session-service';
+
+/** The rules deny feedback on a session that is still booked. */
+async function prepareDeniedFeedback() {
+  const { tutor, sessionId } = await createBookedSession();
+  const account = await new TestDevice().openAccount(tutor);
+  const session = await getSession(sessionId);
+  const expectDeniedSend = () =>
+    expect(
+      sendFeedback(account, session, { form: FEEDBACK_FORM, sentFeedback: null }),
+    ).rejects.toMatchObject({ reason: 'forbidden' });
+  return { account, sessionId, expectDeniedSend };
+}
+
+it('keeps the draft when the server denies the feedback', async () => {
+  const { account, sessionId, expectDeniedSend } = await prepareDeniedFeedback();
+  await saveFeedbackDraft(account, sessionId, createFeedbackDraft(FEEDBACK_FORM));
+
+  await expectDeniedSend();
+
+  expect(await getFeedbackDraft(account, sessionId)).toMatchObject({ fluency: 4 });
+});
+
+it('never reports feedback that the server has not accepted', async () => {
+  const { account, sessionId, expectDeniedSend } = await prepareDeniedFeedback();
+  const observer = { onData: jest.fn(), onError: jest.fn() };
+  const unsubscribeDocument = watchFeedback(account, sessionId, observer);
+  const unsubscribeQuery = watchRecentSentFeedback(account, observer);
+  await waitFor(() => expect(observer.onData).toHaveBeenCalledWith(null));
+  await waitFor(() => expect(observer.onData).toHaveBeenCalledWith([]));
+
+  await expectDeniedSend();
+  unsubscribeDocument();
+  unsubscribeQuery();
+
+  expect(observer.onData.mock.calls.flat(2).filter(Boolean)).toEqual([]);
+});
