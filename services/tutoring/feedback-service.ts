@@ -21,7 +21,7 @@ import {
 } from '../database/local-values';
 import { type Observer, type Unsubscribe, watchQuery } from '../firebase/listeners';
 import { requestServer } from '../firebase/requests';
-import { findWordIds } from '../words/lookup-service';
+import { findPracticeEntries } from './practice-service';
 
 /** How far back the schedule looks for missing feedback, which bounds its document reads. */
 const REMINDER_RANGE_MS = hoursToMilliseconds(24 * 14);
@@ -66,18 +66,19 @@ export async function addPracticeWords(
     unknownTerms: [],
     excessTerms: [],
   };
-  const listedIds = new Set(await findWordIds(reader, practiceWords));
+  const listedEntries = await findPracticeEntries(reader, practiceWords);
+  const listedIds = new Set(listedEntries.map((word) => word?.id));
   for (const term of terms) {
     if (result.practiceWords.length >= MAX_PRACTICE_WORD_COUNT) {
       result.excessTerms.push(term);
       continue;
     }
     const isValid = headwordSchema.safeParse(term).success;
-    const [wordId] = isValid ? await findWordIds(reader, [term]) : [];
-    if (wordId === undefined) {
+    const [word] = isValid ? await findPracticeEntries(reader, [term]) : [];
+    if (!word) {
       result.unknownTerms.push(term);
-    } else if (!listedIds.has(wordId)) {
-      listedIds.add(wordId);
+    } else if (!listedIds.has(word.id)) {
+      listedIds.add(word.id);
       result.practiceWords.push(term);
     }
   }

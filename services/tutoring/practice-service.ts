@@ -1,11 +1,12 @@
 import type { Scenario, Topic } from '@/domain/content/speaking';
+import type { Word } from '@/domain/content/word';
 import { suggestScenario } from '@/domain/rehearsal';
 
 import type { Account } from '../account';
 import { loadCatalog } from '../content/content-service';
 import type { SqlReader } from '../database/database';
 import { listDoneScenarioIds } from '../scenarios/scenario-progress-service';
-import { findWordIds } from '../words/lookup-service';
+import { lookUpTerms } from '../words/lookup-service';
 import { listWordCards, type WordCard } from '../words/word-cards';
 
 export interface PracticeWords {
@@ -18,23 +19,28 @@ function countParts(headword: string): number {
   return headword.split(/[\s-]+/).length;
 }
 
-async function findCard(reader: SqlReader, headword: string): Promise<WordCard | null> {
-  const [card] = await listWordCards(reader, await findWordIds(reader, [headword]));
-  // The lookup falls back to a part of a compound, but "red" is not what "red-eye" asks for.
-  return card && countParts(card.word.headword) >= countParts(headword) ? card : null;
+/** Returns each term's entry, or null. The tutor's form and the learner's list both use it. */
+export async function findPracticeEntries(
+  reader: SqlReader,
+  terms: string[],
+): Promise<(Word | null)[]> {
+  const matches = await lookUpTerms(reader, terms);
+  return terms.map((term, index) => {
+    const word = matches[index]?.[0];
+    // The lookup falls back to a part of a compound, but "red" is not what "red-eye" asks for.
+    return word && countParts(word.headword) >= countParts(term) ? word : null;
+  });
 }
 
 export async function lookUpPracticeWords(
   reader: SqlReader,
   headwords: string[],
 ): Promise<PracticeWords> {
-  const matches = await Promise.all(headwords.map((headword) => findCard(reader, headword)));
-  const cardsById = new Map(
-    matches.filter((card) => card !== null).map((card) => [card.word.id, card]),
-  );
+  const entries = await findPracticeEntries(reader, headwords);
+  const wordIds = new Set(entries.flatMap((word) => word?.id ?? []));
   return {
-    cards: [...cardsById.values()],
-    unmatchedHeadwords: headwords.filter((_, index) => matches[index] === null),
+    cards: await listWordCards(reader, [...wordIds]),
+    unmatchedHeadwords: headwords.filter((_, index) => entries[index] === null),
   };
 }
 

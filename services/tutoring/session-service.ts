@@ -15,7 +15,7 @@ import { type Observer, type Unsubscribe, watchDocument, watchQuery } from '../f
 import { fetchPage, type Page, type PageCursor } from '../firebase/pages';
 import { callFunction } from '../firebase/requests';
 
-export const SESSION_PAGE_SIZE = 20;
+const SESSION_PAGE_SIZE = 20;
 
 function querySessions(
   { firebase, uid }: Account,
