@@ -52,6 +52,14 @@ describe('saveTutorProfile', () => {
     expect(await getTutor(tutor.uid)).toMatchObject({ ...PROFILE, nextFreeAt: firstStartAt });
   });
 
+  it("copies the card's name to the profile", async () => {
+    const tutor = await createSignedInUser({ role: 'tutor' });
+
+    await tutor.call(saveTutorProfileContract, { ...TUTOR_PROFILE, name: 'Noah' });
+
+    expect(await readDocument(`users/${tutor.uid}`)).toMatchObject({ displayName: 'Noah' });
+  });
+
   it('publishes a week in which every half hour is offered', async () => {
     const tutor = await createTutor();
     const weeklySlots = Array.from({ length: 336 }, (_, index) => ({

@@ -27,6 +27,10 @@ export function getTutorReference(firestore: Firestore, tutorId: string): Docume
   return firestore.collection('tutors').doc(tutorId);
 }
 
+function getProfileReference(firestore: Firestore, uid: string): DocumentReference {
+  return firestore.collection('users').doc(uid);
+}
+
 export async function readTutor(
   firestore: Firestore,
   transaction: Transaction,
@@ -41,7 +45,7 @@ export async function hasTutorRole(
   transaction: Transaction,
   uid: string,
 ): Promise<boolean> {
-  const snapshot = await transaction.get(firestore.collection('users').doc(uid));
+  const snapshot = await transaction.get(getProfileReference(firestore, uid));
   return snapshot.get('role') === 'tutor';
 }
 
@@ -92,6 +96,8 @@ export async function saveTutorProfile(
       publishedUntil,
     };
     transaction.set(getTutorReference(firestore, tutorId), tutor);
+    // The card is the only form in which a tutor edits their name.
+    transaction.update(getProfileReference(firestore, tutorId), { displayName: profile.name });
     return slotCount;
   });
   await refreshNextSlots(firestore, tutorId, now);
