@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const MAX_MESSAGE_LENGTH = 500;
 
-/** `firestore.rules` has its twin. */
+/** `firestore.rules` repeats this check. */
 export const messageBodySchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
 
 /** Reads a Firestore `Timestamp`, of either SDK, as epoch milliseconds. */

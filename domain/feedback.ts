@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const MIN_RATING = 1;
 export const MAX_RATING = 5;
+export const RATINGS = Array.from({ length: MAX_RATING }, (_, index) => MIN_RATING + index);
 export const MAX_COMMENT_LENGTH = 1000;
 export const MAX_PRACTICE_WORD_COUNT = 10;
 export const MAX_HEADWORD_LENGTH = 40;
@@ -13,7 +14,7 @@ const ratingSchema = z.int().min(MIN_RATING).max(MAX_RATING);
 
 export const headwordSchema = z.string().trim().min(1).max(MAX_HEADWORD_LENGTH);
 
-/** What the tutor fills in. `firestore.rules` has its twin. */
+/** What the tutor fills in. `firestore.rules` repeats this check. */
 export const feedbackFormSchema = z.object({
   fluency: ratingSchema,
   pronunciation: ratingSchema,

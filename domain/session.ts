@@ -131,7 +131,16 @@ export function getHangUpEffect(
   return party === 'tutor' && hasWaited ? 'learner-no-show' : 'leave';
 }
 
-/** `firestore.rules` has its twin. */
+/** Returns why a session with the status `cancelled` or `no_show` did not take place. */
+export function getEndCause({
+  cancelledBy,
+  absentParty,
+}: Pick<Session, 'cancelledBy' | 'absentParty'>): `${Party}${'Cancelled' | 'Absent'}` {
+  if (absentParty) return absentParty === 'learner' ? 'learnerAbsent' : 'tutorAbsent';
+  return cancelledBy === 'learner' ? 'learnerCancelled' : 'tutorCancelled';
+}
+
+/** `firestore.rules` repeats this check. */
 export function acceptsFeedback(session: Pick<Session, 'status' | 'learnerId'>): boolean {
   return session.status === 'completed' && session.learnerId !== null;
 }

@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/contexts/dependencies-context';
@@ -6,10 +7,8 @@ import { countDaysBetween, formatLocalDate } from '@/domain/local-date';
 import { useDateFormat } from '../use-date-format';
 import { useToday } from '../use-today';
 
-const DAYS_PER_WEEK = 7;
-
 /** Returns a function that names the day of an instant: today, tomorrow, a weekday or a date. */
-export function useDayLabel(): (instant: number) => string {
+function useDayLabel(): (instant: number) => string {
   const { t } = useTranslation();
   const { clock } = useDependencies();
   const formatDate = useDateFormat();
@@ -21,7 +20,7 @@ export function useDayLabel(): (instant: number) => string {
     if (dayOffset === -1) return t('booking.days.yesterday');
     if (dayOffset === 0) return t('booking.days.today');
     if (dayOffset === 1) return t('booking.days.tomorrow');
-    if (dayOffset > 0 && dayOffset < DAYS_PER_WEEK) return formatDate(date, 'weekday');
+    if (dayOffset > 0 && dayOffset < daysInWeek) return formatDate(date, 'weekday');
     const isInEarlierYear = date.slice(0, 4) < today.slice(0, 4);
     return formatDate(date, isInEarlierYear ? 'date' : 'day');
   };

@@ -5,7 +5,7 @@ import { type ChatMessage, messageBodySchema } from '@/domain/chat';
 import type { QueryState } from '@/domain/query-state';
 import { type OutgoingMessage, sendMessage } from '@/services/tutoring/chat-service';
 
-import { useLastData } from './use-last-data';
+import { useLastData } from '../use-last-data';
 import { useMessages } from './use-messages';
 
 export interface PendingMessage extends OutgoingMessage {

@@ -17,9 +17,9 @@ import {
 } from '@/services/tutoring/feedback-service';
 
 import { useSession, useSessionFeedback } from '../booking/use-sessions';
-import { useLastData } from '../live/use-last-data';
+import { combineQueries } from '../combine-queries';
 import { useAction, useErrorToast } from '../use-action';
-import { combineQueries } from './combine-queries';
+import { useLastData } from '../use-last-data';
 
 export interface FeedbackSource {
   session: Session;

@@ -9,8 +9,8 @@ import type { Tutor, TutorProfile } from '@/domain/tutor';
 import { saveTutorProfile } from '@/services/tutoring/tutor-profile-service';
 
 import { useTutor } from '../booking/use-tutors';
-import { useLastData } from '../live/use-last-data';
 import { useAction } from '../use-action';
+import { useLastData } from '../use-last-data';
 
 export interface ProfileEditor<Fields> {
   fields: Fields;

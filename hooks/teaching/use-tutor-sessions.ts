@@ -7,9 +7,9 @@ import {
 } from '@/services/tutoring/feedback-service';
 
 import { usePastSessions, useUpcomingSessions } from '../booking/use-sessions';
+import { combineQueries } from '../combine-queries';
 import { useLiveQuery } from '../use-live-query';
 import type { PagedQuery } from '../use-server-query';
-import { combineQueries } from './combine-queries';
 
 export interface Schedule {
   upcoming: Session[];

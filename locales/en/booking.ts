@@ -68,7 +68,7 @@ export const booking = {
     shareHint: 'Only this tutor sees it, and only if you tick this.',
     sharedTitle: 'What you shared with your tutor',
     stageAndGoal: 'Stage and goal',
-    forgottenWords: 'Words I forget',
+    forgottenWords: 'Most-forgotten words',
     lastFeedback: 'Last feedback',
   },
   sessions: {

@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/app-text';
-import { Card, Divider } from '@/components/card';
 import { SectionHeading } from '@/components/headers';
 import { Notice } from '@/components/notice';
 import { QueryView } from '@/components/query-view';
 import { colors } from '@/constants/theme';
 import type { Feedback } from '@/domain/feedback';
-import { JOIN_LEAD_MS, type Session } from '@/domain/session';
+import { getEndCause, JOIN_LEAD_MS, type Session } from '@/domain/session';
 import { useSessionFeedback } from '@/hooks/booking/use-sessions';
 
 import { ChatHistory } from '../live/chat-history';
+import { FeedbackCard } from './feedback-card';
 import { PracticeWords } from './practice-words';
-import { Ratings } from './ratings';
 
 export function PastSession({ session }: { session: Session }): ReactElement {
   return (
@@ -40,18 +38,10 @@ export function ChatSection({ session }: { session: Session }): ReactElement | n
   );
 }
 
-export function getCause({
-  cancelledBy,
-  absentParty,
-}: Session): 'learnerCancelled' | 'tutorCancelled' | 'learnerAbsent' | 'tutorAbsent' {
-  if (absentParty) return absentParty === 'learner' ? 'learnerAbsent' : 'tutorAbsent';
-  return cancelledBy === 'learner' ? 'learnerCancelled' : 'tutorCancelled';
-}
-
 /** Says why a session did not take place, and whether it was refunded. */
 function OutcomeNotice({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
-  const cause = t(`booking.outcomes.${getCause(session)}`);
+  const cause = t(`booking.outcomes.${getEndCause(session)}`);
   if (!session.isRefunded) {
     return <Notice icon="information-circle" text={t('booking.outcomes.forfeited', { cause })} />;
   }
@@ -84,18 +74,10 @@ function FeedbackSection({ session }: { session: Session }): ReactElement {
 }
 
 function FeedbackDetails({ feedback }: { feedback: Feedback }): ReactElement {
-  const { comment, practiceWords } = feedback;
+  const { practiceWords } = feedback;
   return (
     <>
-      <Card>
-        <Ratings ratings={feedback} />
-        {comment !== '' && (
-          <>
-            <Divider />
-            <AppText selectable>{comment}</AppText>
-          </>
-        )}
-      </Card>
+      <FeedbackCard feedback={feedback} />
       {practiceWords.length > 0 && <PracticeWords headwords={practiceWords} />}
     </>
   );

@@ -4,16 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/app-text';
-import { Avatar } from '@/components/avatar';
 import { TouchableCard } from '@/components/card';
-import { Icon } from '@/components/icon';
-import { Column, Row } from '@/components/layout';
 import { Tag } from '@/components/tag';
 import { colors, spacing } from '@/constants/theme';
 import { getJoinWindow, type Session, type SessionStatus } from '@/domain/session';
 import { useSessionTimeLabel } from '@/hooks/booking/use-session-time-label';
 import { useNow } from '@/hooks/use-now';
+
+import { SessionRow } from './session-row';
 
 /** How often a screen checks whether a session has opened. */
 export const JOIN_CHECK_INTERVAL_MS = 5000;
@@ -63,26 +61,15 @@ export function SessionCard({ session }: { session: Session }): ReactElement {
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
       style={styles.card}
     >
-      <Row>
-        <Avatar name={session.tutorName} size={46} />
-        <Column gap="xs" isFlexible>
-          <AppText variant="label" face="bold" numberOfLines={2}>
-            {`${time} · ${session.tutorName ?? t('booking.formerTutor')}`}
-          </AppText>
-          <Row gap="sm" isWrapping style={styles.details}>
-            <AppText variant="caption" color={colors.textSecondary}>
-              {t(`common.topics.${session.topic}`)}
-            </AppText>
-            <StatusTag session={session} now={now} />
-          </Row>
-        </Column>
-        <Icon name="chevron-forward" color={colors.textSecondary} />
-      </Row>
+      <SessionRow
+        name={session.tutorName}
+        title={`${time} · ${session.tutorName ?? t('booking.formerTutor')}`}
+        detail={t(`common.topics.${session.topic}`)}
+        status={<StatusTag session={session} now={now} />}
+        hasChevron
+      />
     </TouchableCard>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { padding: spacing.md },
-  details: { rowGap: spacing.xs },
-});
+const styles = StyleSheet.create({ card: { padding: spacing.md } });

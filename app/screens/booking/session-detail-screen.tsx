@@ -18,9 +18,10 @@ import { useDateFormat } from '@/hooks/use-date-format';
 import { useNow } from '@/hooks/use-now';
 
 import { PastSession } from './past-session';
+import { JoinButton } from './session-buttons';
 import { JOIN_CHECK_INTERVAL_MS, type SessionProps, StatusTag } from './session-card';
 import { TutorIdentity } from './tutor-identity';
-import { JoinAction, UpcomingSession } from './upcoming-session';
+import { UpcomingSession } from './upcoming-session';
 
 export function SessionDetailScreen({
   route,
@@ -79,7 +80,7 @@ function MainAction({ session, now }: SessionProps): ReactElement | null {
   const isBookingAvailable = useIsBookingAvailable();
   const { tutorId, topic } = session;
 
-  if (isActive(session)) return <JoinAction session={session} now={now} />;
+  if (isActive(session)) return <JoinButton session={session} now={now} />;
   if (tutorId === null || !isBookingAvailable) return null;
   return (
     <Button

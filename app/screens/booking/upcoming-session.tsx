@@ -3,26 +3,22 @@ import { millisecondsToMinutes } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { SectionHeading } from '@/components/headers';
 import { Menu, MenuItem } from '@/components/menu';
 import { Notice } from '@/components/notice';
-import { colors } from '@/constants/theme';
 import type { Topic } from '@/domain/content/speaking';
-import { getJoinWindow, JOIN_LEAD_MS, NO_SHOW_DELAY_MS } from '@/domain/session';
+import { NO_SHOW_DELAY_MS } from '@/domain/session';
 import { useRehearsalScenario } from '@/hooks/booking/use-practice';
-import { useSessionCancellation } from '@/hooks/booking/use-sessions';
 
 import { RefundNotice } from './refund-notice';
 import { RetryNotice } from './retry-notice';
+import { CancelButton } from './session-buttons';
 import type { SessionProps } from './session-card';
 import { SummaryDetails } from './summary-details';
 
 export function UpcomingSession({ session, now }: SessionProps): ReactElement {
   const { t } = useTranslation();
-  const cancellation = useSessionCancellation();
   const isTutorLate = now >= session.startAt && !session.hasJoined.tutor;
   return (
     <>
@@ -37,13 +33,7 @@ export function UpcomingSession({ session, now }: SessionProps): ReactElement {
         <>
           <SectionHeading title={t('booking.cancellation.heading')} />
           <RefundNotice startAt={session.startAt} />
-          <Button
-            label={t('booking.cancellation.action')}
-            variant="secondary"
-            isCompact
-            isBusy={cancellation.isPending}
-            onPress={() => cancellation.mutate(session)}
-          />
+          <CancelButton session={session} />
         </>
       )}
       {session.learnerSummary && (
@@ -78,27 +68,6 @@ function Rehearsal({ topic }: { topic: Topic }): ReactElement {
           onPress={() => navigation.navigate('Scenario', { scenarioId: scenario.id })}
         />
       </Menu>
-    </>
-  );
-}
-
-export function JoinAction({ session, now }: SessionProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const joinWindow = getJoinWindow(session, now);
-  return (
-    <>
-      {joinWindow === 'early' && (
-        <AppText variant="caption" color={colors.textSecondary} isCentered>
-          {t('booking.detail.joinHint', { count: millisecondsToMinutes(JOIN_LEAD_MS) })}
-        </AppText>
-      )}
-      <Button
-        label={t('booking.detail.join')}
-        icon="videocam"
-        isDisabled={joinWindow !== 'open'}
-        onPress={() => navigation.navigate('LiveSession', { sessionId: session.id })}
-      />
     </>
   );
 }

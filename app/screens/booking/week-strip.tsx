@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,8 +13,6 @@ import { addLocalDays, countDaysBetween } from '@/domain/local-date';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useToday } from '@/hooks/use-today';
 
-const DAYS_PER_WEEK = 7;
-
 interface WeekStripProps {
   /** The local date of each open slot, ascending. */
   openSlotDates: string[];
@@ -26,10 +25,10 @@ export function WeekStrip({ openSlotDates, selectedDate, onSelect }: WeekStripPr
   const { t } = useTranslation();
   const formatDate = useDateFormat();
   const today = useToday();
-  const weekIndex = Math.floor(countDaysBetween(today, selectedDate) / DAYS_PER_WEEK);
-  const firstDate = addLocalDays(today, weekIndex * DAYS_PER_WEEK);
-  const dates = Array.from({ length: DAYS_PER_WEEK }, (_, index) => addLocalDays(firstDate, index));
-  const lastDate = addLocalDays(firstDate, DAYS_PER_WEEK - 1);
+  const weekIndex = Math.floor(countDaysBetween(today, selectedDate) / daysInWeek);
+  const firstDate = addLocalDays(today, weekIndex * daysInWeek);
+  const dates = Array.from({ length: daysInWeek }, (_, index) => addLocalDays(firstDate, index));
+  const lastDate = addLocalDays(firstDate, daysInWeek - 1);
 
   /** Selects the first free day of the week that starts `dayOffset` days from this one. */
   const selectWeek = (dayOffset: number): void => {
@@ -49,14 +48,14 @@ export function WeekStrip({ openSlotDates, selectedDate, onSelect }: WeekStripPr
           label={t('booking.tutor.previousWeek')}
           isPlain
           isDisabled={weekIndex === 0}
-          onPress={() => selectWeek(-DAYS_PER_WEEK)}
+          onPress={() => selectWeek(-daysInWeek)}
         />
         <IconButton
           icon="chevron-forward"
           label={t('booking.tutor.nextWeek')}
           isPlain
           isDisabled={!openSlotDates.some((date) => date > lastDate)}
-          onPress={() => selectWeek(DAYS_PER_WEEK)}
+          onPress={() => selectWeek(daysInWeek)}
         />
       </Row>
       <View role="tablist" style={styles.days}>
@@ -85,8 +84,8 @@ function DayTab({ date, openSlotCount, isSelected, onPress }: DayTabProps): Reac
   const { t } = useTranslation();
   const formatDate = useDateFormat();
   const weekday = formatDate(date, 'weekday');
-  const restingColor = openSlotCount > 0 ? colors.text : colors.textSecondary;
-  const color = isSelected ? colors.textOnBright : restingColor;
+  const unselectedColor = openSlotCount > 0 ? colors.text : colors.textSecondary;
+  const color = isSelected ? colors.textOnBright : unselectedColor;
   const dotStyle = { backgroundColor: isSelected ? colors.textOnBright : colors.accent };
 
   return (

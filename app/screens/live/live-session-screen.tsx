@@ -10,9 +10,9 @@ import { Screen } from '@/components/screen';
 import { useAccount } from '@/contexts/account-context';
 import { isActive, JOIN_LEAD_MS } from '@/domain/session';
 import { useSession } from '@/hooks/booking/use-sessions';
-import { useLastData } from '@/hooks/live/use-last-data';
 import { useLiveCall } from '@/hooks/live/use-live-call';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { useLastData } from '@/hooks/use-last-data';
 import type { CallStatus } from '@/services/tutoring/live-call';
 import type { VideoProvider } from '@/services/video/video-provider';
 

@@ -44,11 +44,13 @@ function NextSteps({ session, party }: Omit<Participation, 'otherName'>): ReactE
   const { t } = useTranslation();
   const navigation = useNavigation();
   // `popTo` returns to the screen if the room was opened from it, and else replaces the room.
-  const leaveFor = (routeName: keyof ReactNavigation.RootParamList): void =>
+  const popToRoute = (routeName: keyof ReactNavigation.RootParamList): void =>
     navigation.dispatch(StackActions.popTo(routeName, { sessionId: session.id }));
 
   if (party === 'learner') {
-    return <Button label={t('live.ended.viewSession')} onPress={() => leaveFor('SessionDetail')} />;
+    return (
+      <Button label={t('live.ended.viewSession')} onPress={() => popToRoute('SessionDetail')} />
+    );
   }
   if (!acceptsFeedback(session)) {
     return <Button label={t('live.ended.done')} onPress={navigation.goBack} />;
@@ -58,7 +60,7 @@ function NextSteps({ session, party }: Omit<Participation, 'otherName'>): ReactE
       <Button
         icon="create"
         label={t('live.ended.writeFeedback')}
-        onPress={() => leaveFor('FeedbackForm')}
+        onPress={() => popToRoute('FeedbackForm')}
       />
       <Button variant="secondary" label={t('live.ended.later')} onPress={navigation.goBack} />
     </>

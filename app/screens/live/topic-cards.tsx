@@ -34,8 +34,8 @@ export function TopicCards({ topic, startAt }: TopicCardsProps): ReactElement {
 
   if (!card) return <RetryNotice query={catalog} />;
 
-  const turnCard = (step: number): void =>
-    setCardIndex((cardIndex + step + cards.length) % cards.length);
+  const moveCardIndex = (offset: number): void =>
+    setCardIndex((cardIndex + offset + cards.length) % cards.length);
 
   return (
     <Card style={styles.card}>
@@ -50,7 +50,7 @@ export function TopicCards({ topic, startAt }: TopicCardsProps): ReactElement {
           isPlain
           icon="chevron-back"
           label={t('live.topicCard.previous')}
-          onPress={() => turnCard(-1)}
+          onPress={() => moveCardIndex(-1)}
         />
         <AppText variant="caption" color={colors.textSecondary}>
           {`${cardIndex + 1} / ${cards.length}`}
@@ -59,7 +59,7 @@ export function TopicCards({ topic, startAt }: TopicCardsProps): ReactElement {
           isPlain
           icon="chevron-forward"
           label={t('live.topicCard.next')}
-          onPress={() => turnCard(1)}
+          onPress={() => moveCardIndex(1)}
         />
       </Row>
       <CardSummary card={card} />

@@ -1,12 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
+import { ChipRow } from '@/components/chip-row';
 import { BackHeader, SectionHeading } from '@/components/headers';
-import { Row } from '@/components/layout';
 import { Menu, MenuItem } from '@/components/menu';
 import { ErrorNotice } from '@/components/notice';
 import { Screen } from '@/components/screen';
@@ -35,8 +34,9 @@ import { TimeZonePicker } from './time-zone-picker';
 export function CardEditorScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useOwnCard();
-  if (query.data === undefined)
+  if (query.data === undefined) {
     return <LoadingScreen title={t('teaching.card.title')} query={query} />;
+  }
   return <CardEditor tutor={query.data} />;
 }
 
@@ -123,7 +123,7 @@ function AccentField({ value, onChange }: FieldProps<TutorAccent>): ReactElement
   return (
     <>
       <SectionHeading title={t('teaching.card.accent')} />
-      <Row gap="sm" isWrapping style={styles.chips}>
+      <ChipRow>
         {tutorAccentSchema.options.map((accent) => (
           <Chip
             key={accent}
@@ -133,7 +133,7 @@ function AccentField({ value, onChange }: FieldProps<TutorAccent>): ReactElement
             onPress={() => onChange(accent)}
           />
         ))}
-      </Row>
+      </ChipRow>
     </>
   );
 }
@@ -147,7 +147,7 @@ function TopicsField({ value, onChange }: FieldProps<Topic[]>): ReactElement {
   return (
     <>
       <SectionHeading title={t('teaching.card.topics')} />
-      <Row gap="sm" isWrapping style={styles.chips}>
+      <ChipRow>
         {topicSchema.options.map((topic) => (
           <Chip
             key={topic}
@@ -158,7 +158,7 @@ function TopicsField({ value, onChange }: FieldProps<Topic[]>): ReactElement {
             onPress={() => toggleTopic(topic)}
           />
         ))}
-      </Row>
+      </ChipRow>
       {value.length === 0 && <ErrorNotice text={t('teaching.card.topicRequired')} />}
     </>
   );
@@ -185,5 +185,3 @@ function TimeZoneField({ value, onChange }: FieldProps<string>): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

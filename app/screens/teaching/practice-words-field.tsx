@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
+import { ChipRow } from '@/components/chip-row';
 import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/layout';
 import { Menu } from '@/components/menu';
@@ -78,7 +79,7 @@ export function PracticeWordsField({
       {suggestions.length > 0 && (
         <>
           <Hint text={t('teaching.feedback.suggestions')} />
-          <Row gap="sm" isWrapping>
+          <ChipRow>
             {suggestions.map((word) => (
               <Chip
                 key={word}
@@ -87,7 +88,7 @@ export function PracticeWordsField({
                 onPress={() => editor.addSuggestedWord(word)}
               />
             ))}
-          </Row>
+          </ChipRow>
         </>
       )}
     </Column>

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout';
 import { ErrorNotice } from '@/components/notice';
 import { Touchable } from '@/components/touchable';
-import { colors, sizes } from '@/constants/theme';
-import { MAX_RATING, MIN_RATING, type RatedSkill } from '@/domain/feedback';
+import { sizes } from '@/constants/theme';
+import { type RatedSkill, RATINGS } from '@/domain/feedback';
 
-const RATINGS = Array.from({ length: MAX_RATING }, (_, index) => MIN_RATING + index);
+import { RatingStar } from '../booking/feedback-card';
 
 interface RatingFieldProps {
   skill: RatedSkill;
@@ -32,25 +31,18 @@ export function RatingField({
     <View>
       <AppText variant="label">{name}</AppText>
       <Row gap="xs" role="radiogroup" aria-label={name}>
-        {RATINGS.map((rating) => {
-          const isFilled = value !== null && rating <= value;
-          return (
-            <Touchable
-              key={rating}
-              role="radio"
-              aria-label={t('booking.feedback.rating', { skill: name, rating })}
-              aria-checked={rating === value}
-              onPress={() => onChange(rating)}
-              style={styles.star}
-            >
-              <Icon
-                name={isFilled ? 'star' : 'star-outline'}
-                size={30}
-                color={isFilled ? colors.warning : colors.outline}
-              />
-            </Touchable>
-          );
-        })}
+        {RATINGS.map((rating) => (
+          <Touchable
+            key={rating}
+            role="radio"
+            aria-label={t('booking.feedback.rating', { skill: name, rating })}
+            aria-checked={rating === value}
+            onPress={() => onChange(rating)}
+            style={styles.star}
+          >
+            <RatingStar isFilled={value !== null && rating <= value} size={30} />
+          </Touchable>
+        ))}
       </Row>
       {isValidated && value === null && (
         <ErrorNotice text={t('teaching.feedback.ratingRequired')} />

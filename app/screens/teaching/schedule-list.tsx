@@ -19,8 +19,8 @@ import type { Schedule } from '@/hooks/teaching/use-tutor-sessions';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useNow } from '@/hooks/use-now';
 
+import { JoinButton } from '../booking/session-buttons';
 import { JOIN_CHECK_INTERVAL_MS, StatusTag } from '../booking/session-card';
-import { JoinAction } from '../booking/upcoming-session';
 import { SessionLink } from './learner-row';
 import { WordTags } from './word-tags';
 
@@ -118,7 +118,7 @@ function TodayCard({ session, now }: { session: Session; now: number }): ReactEl
         title={t('teaching.schedule.practiceTogether')}
         headwords={session.learnerSummary?.forgottenWords ?? []}
       />
-      {joinWindow === 'open' && <JoinAction session={session} now={now} />}
+      {joinWindow === 'open' && <JoinButton session={session} now={now} />}
     </Card>
   );
 }

@@ -9,20 +9,21 @@ import { BackHeader, SectionHeading } from '@/components/headers';
 import { Notice } from '@/components/notice';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
-import type { FeedbackForm } from '@/domain/feedback';
-import { acceptsFeedback, isActive, type LearnerSummary, type Session } from '@/domain/session';
-import { useSessionTimeLabel } from '@/hooks/booking/use-session-time-label';
 import {
-  useSession,
-  useSessionCancellation,
-  useSessionFeedback,
-} from '@/hooks/booking/use-sessions';
+  acceptsFeedback,
+  getEndCause,
+  isActive,
+  type LearnerSummary,
+  type Session,
+} from '@/domain/session';
+import { useSessionTimeLabel } from '@/hooks/booking/use-session-time-label';
+import { useSession, useSessionFeedback } from '@/hooks/booking/use-sessions';
 import { useNow } from '@/hooks/use-now';
 
-import { ChatSection, getCause } from '../booking/past-session';
-import { Ratings } from '../booking/ratings';
+import { FeedbackCard } from '../booking/feedback-card';
+import { ChatSection } from '../booking/past-session';
+import { CancelButton, JoinButton } from '../booking/session-buttons';
 import { JOIN_CHECK_INTERVAL_MS, StatusTag } from '../booking/session-card';
-import { JoinAction } from '../booking/upcoming-session';
 import { Hint } from './hint';
 import { LearnerRow } from './learner-row';
 import { LoadingScreen } from './loading-screen';
@@ -41,7 +42,7 @@ export function TutorSessionScreen({
   return (
     <Screen
       header={<BackHeader title={t('booking.detail.title')} />}
-      footer={isActive(session) && <JoinAction session={session} now={now} />}
+      footer={isActive(session) && <JoinButton session={session} now={now} />}
     >
       <Card>
         <LearnerRow
@@ -61,7 +62,6 @@ export function TutorSessionScreen({
 
 function UpcomingDetails({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
-  const cancellation = useSessionCancellation();
   return (
     <>
       {session.learnerSummary ? (
@@ -69,15 +69,7 @@ function UpcomingDetails({ session }: { session: Session }): ReactElement {
       ) : (
         <Hint text={t('teaching.detail.noSummary')} />
       )}
-      {session.status === 'booked' && (
-        <Button
-          variant="secondary"
-          isCompact
-          label={t('booking.cancellation.action')}
-          onPress={() => cancellation.mutate(session)}
-          isBusy={cancellation.isPending}
-        />
-      )}
+      {session.status === 'booked' && <CancelButton session={session} />}
     </>
   );
 }
@@ -93,21 +85,10 @@ function SharedSummary({ summary }: { summary: LearnerSummary }): ReactElement {
       {lastFeedback && (
         <>
           <SectionHeading title={t('teaching.detail.lastFeedback')} />
-          <FeedbackCard feedback={{ ...lastFeedback, practiceWords: [] }} />
+          <FeedbackCard feedback={lastFeedback} />
         </>
       )}
     </>
-  );
-}
-
-function FeedbackCard({ feedback }: { feedback: FeedbackForm }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Card>
-      <Ratings ratings={feedback} />
-      {feedback.comment !== '' && <AppText selectable>{feedback.comment}</AppText>}
-      <WordTags title={t('booking.feedback.practiceWords')} headwords={feedback.practiceWords} />
-    </Card>
   );
 }
 
@@ -123,7 +104,7 @@ function PastDetails({ session }: { session: Session }): ReactElement {
       ) : (
         <Notice
           icon="information-circle"
-          text={t(`teaching.detail.outcomes.${getCause(session)}`)}
+          text={t(`teaching.detail.outcomes.${getEndCause(session)}`)}
         />
       )}
       <ChatSection session={session} />
@@ -141,7 +122,12 @@ function SentFeedback({ sessionId }: { sessionId: string }): ReactElement {
         {(feedback) => (
           <>
             {feedback ? (
-              <FeedbackCard feedback={feedback} />
+              <FeedbackCard feedback={feedback}>
+                <WordTags
+                  title={t('booking.feedback.practiceWords')}
+                  headwords={feedback.practiceWords}
+                />
+              </FeedbackCard>
             ) : (
               <Hint text={t('teaching.detail.noFeedback')} />
             )}
