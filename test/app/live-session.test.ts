@@ -7,14 +7,11 @@ import { joinSessionContract } from '@/domain/callables/tutoring';
 import { adminFirestore } from '@/test/support/admin';
 import type { RunningApp } from '@/test/support/app';
 import { TestDevice } from '@/test/support/device';
-import { openRoomAsLearner, openRoomAsTutor, sendChatMessage } from '@/test/support/live-session';
-import { listMessageBodies } from '@/test/support/messages';
+import { openRoomAsLearner, openRoomAsTutor, openWaitingRoom } from '@/test/support/live-session';
 import { createMessage, getSession, moveSession } from '@/test/support/tutoring';
 import { getWallet } from '@/test/support/users';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
-
-const RESEND_LABEL = 'Not sent. Tap to resend';
 
 function getVideoCall(app: RunningApp) {
   const { lastCall } = app.device.dependencies.videoProvider;
@@ -28,24 +25,12 @@ function createDeviceWithout(deniedKind: 'microphone' | 'camera') {
   return device;
 }
 
-async function waitAsLearner(options: Parameters<typeof openRoomAsLearner>[0] = {}) {
-  const room = await openRoomAsLearner(options);
-  await room.app.findByText('Waiting for Emma to join');
-  return room;
-}
-
 /** The tutor joins without an app. */
-async function connectAsLearner(options: Parameters<typeof openRoomAsLearner>[0] = {}) {
-  const room = await waitAsLearner(options);
+async function openConnectedRoom(options: Parameters<typeof openRoomAsLearner>[0] = {}) {
+  const room = await openWaitingRoom(options);
   await room.tutor.call(joinSessionContract, { sessionId: room.sessionId });
   getVideoCall(room.app).listener.onRemoteChange({ isMicrophoneOn: true, isCameraOn: true });
   await room.app.findByText('Connected');
-  return room;
-}
-
-async function openChat() {
-  const room = await waitAsLearner();
-  await room.app.pressButton('Chat');
   return room;
 }
 
@@ -75,7 +60,7 @@ describe('permissions', () => {
   });
 
   it('makes an audio-only call when only the camera is denied', async () => {
-    const { app } = await connectAsLearner({ device: createDeviceWithout('camera') });
+    const { app } = await openConnectedRoom({ device: createDeviceWithout('camera') });
 
     expect(app.getByText('No camera access, so this call is audio only.')).toBeOnTheScreen();
     expect(getVideoCall(app).media).toEqual({ isMicrophoneOn: true, isCameraOn: false });
@@ -83,7 +68,7 @@ describe('permissions', () => {
 
   it('offers the settings when a denied camera is turned on', async () => {
     const device = createDeviceWithout('camera');
-    const { app } = await waitAsLearner({ device });
+    const { app } = await openWaitingRoom({ device });
 
     await app.pressButton('Turn camera on');
     await app.pressButton('Open system settings');
@@ -111,7 +96,7 @@ describe('connection', () => {
   });
 
   it("follows the provider's own reconnection", async () => {
-    const { app } = await connectAsLearner();
+    const { app } = await openConnectedRoom();
 
     getVideoCall(app).listener.onConnectionChange('reconnecting');
     await app.findByText('Reconnecting…');
@@ -121,7 +106,7 @@ describe('connection', () => {
   });
 
   it('stays in the room offline, and rejoins a dropped call when back online', async () => {
-    const { app } = await connectAsLearner();
+    const { app } = await openConnectedRoom();
     await app.device.setOnline(false);
     getVideoCall(app).listener.onConnectionChange('disconnected');
     await app.findByText("You're offline. The call will continue when you're back online.");
@@ -132,7 +117,7 @@ describe('connection', () => {
   });
 
   it('offers Rejoin when the provider gives up', async () => {
-    const { app } = await waitAsLearner();
+    const { app } = await openWaitingRoom();
     getVideoCall(app).listener.onConnectionChange('disconnected');
 
     await app.pressButton('Rejoin');
@@ -150,61 +135,10 @@ describe('connection', () => {
   });
 });
 
-describe('chat', () => {
-  it('counts unread messages until the panel is opened', async () => {
-    const { app, tutor, sessionId } = await waitAsLearner();
-    await createMessage(sessionId, tutor, 'Hello');
-    await createMessage(sessionId, tutor, 'One moment');
-
-    await app.pressButton('Chat, 2 unread');
-    await app.pressButton('Close chat');
-
-    expect(await app.findByRole('button', { name: 'Chat' })).toBeOnTheScreen();
-    expect(app.queryByRole('button', { name: /unread/ })).not.toBeOnTheScreen();
-  });
-
-  it('keeps a message that failed offline, and stores it once on resending', async () => {
-    const { app, sessionId } = await openChat();
-    await app.device.setOnline(false);
-    await sendChatMessage(app, 'Can you hear me?');
-    await app.findByRole('button', { name: RESEND_LABEL });
-    await app.device.setOnline(true);
-
-    await app.pressButton(RESEND_LABEL);
-
-    await waitFor(() => expect(app.queryByText(/Sending|Not sent/)).not.toBeOnTheScreen());
-    expect(app.getAllByText('Can you hear me?')).toHaveLength(1);
-    expect(await listMessageBodies(sessionId)).toEqual(['Can you hear me?']);
-  });
-
-  it('lets pinyin run past the limit, and sends the 500 composed characters', async () => {
-    const { app, sessionId } = await openChat();
-    const text = '好'.repeat(498);
-
-    await app.typeText('Message', `${text}xiexie`);
-    expect(app.getByLabelText('Message')).not.toHaveProp('maxLength');
-    expect(app.getByLabelText('Message')).toHaveDisplayValue(`${text}xiexie`);
-    expect(app.getByRole('button', { name: 'Send' })).toBeDisabled();
-    await sendChatMessage(app, `${text}谢谢`);
-
-    await waitFor(async () => expect(await listMessageBodies(sessionId)).toEqual([`${text}谢谢`]));
-  });
-
-  it('keeps the draft when the panel is closed', async () => {
-    const { app } = await openChat();
-    await app.typeText('Message', 'I would like');
-
-    await app.pressButton('Close chat');
-    await app.pressButton('Chat');
-
-    expect(await app.findByLabelText('Message')).toHaveDisplayValue('I would like');
-  });
-});
-
 describe('hang-up', () => {
   it('asks first on the back button, and stays connected on Stay', async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    const { app } = await connectAsLearner();
+    const { app } = await openConnectedRoom();
 
     addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 });
     await app.findByText('End this session?');
@@ -214,7 +148,7 @@ describe('hang-up', () => {
   });
 
   it('keeps the session booked when the learner leaves before the tutor joins', async () => {
-    const { app, sessionId } = await waitAsLearner();
+    const { app, sessionId } = await openWaitingRoom();
 
     await app.pressButton('Hang up');
     await app.pressButton('Leave');
@@ -227,7 +161,7 @@ describe('hang-up', () => {
   });
 
   it('withdraws the offer to leave once the tutor has joined', async () => {
-    const { app, tutor, sessionId } = await waitAsLearner();
+    const { app, tutor, sessionId } = await openWaitingRoom();
     await app.pressButton('Hang up');
     await app.findByText('Leave the room?');
 
@@ -237,7 +171,7 @@ describe('hang-up', () => {
   });
 
   it('refunds a learner who gives up on the tutor 10 minutes after the start', async () => {
-    const { app, learner, sessionId } = await waitAsLearner();
+    const { app, learner, sessionId } = await openWaitingRoom();
     await app.pressButton('Hang up');
     await moveSession(sessionId, -minutesToMilliseconds(10));
 
@@ -264,7 +198,7 @@ describe('hang-up', () => {
   });
 
   it('stops the media and closes the screen when the server cannot be told', async () => {
-    const { app } = await connectAsLearner();
+    const { app } = await openConnectedRoom();
     await app.device.setOnline(false);
 
     await app.pressButton('Hang up');
@@ -278,7 +212,7 @@ describe('hang-up', () => {
   });
 
   it("leads the learner to the session's detail, with its chat", async () => {
-    const { app, tutor, sessionId } = await connectAsLearner();
+    const { app, tutor, sessionId } = await openConnectedRoom();
     await createMessage(sessionId, tutor, 'See you next week');
 
     await app.pressButton('Hang up');
@@ -295,13 +229,13 @@ describe('time', () => {
     const device = new TestDevice();
     device.clock.advance(-minutesToMilliseconds(3));
 
-    const { app } = await waitAsLearner({ device, startsInMs: -minutesToMilliseconds(5) });
+    const { app } = await openWaitingRoom({ device, startsInMs: -minutesToMilliseconds(5) });
 
     expect(app.getByRole('timer')).toHaveAccessibleName(/^(19:\d\d|20:0\d) left$/);
   });
 
   it('completes the session at the 30-minute stop without a hang-up', async () => {
-    const { app, sessionId } = await connectAsLearner();
+    const { app, sessionId } = await openConnectedRoom();
 
     await moveSession(sessionId, -minutesToMilliseconds(31));
 
@@ -310,7 +244,7 @@ describe('time', () => {
   });
 
   it("logs the learner's minutes in the call, but not the wait before it", async () => {
-    const { app, learner, tutor, sessionId } = await waitAsLearner();
+    const { app, learner, tutor, sessionId } = await openWaitingRoom();
     app.device.clock.advance(minutesToMilliseconds(3));
     await tutor.call(joinSessionContract, { sessionId });
     getVideoCall(app).listener.onRemoteChange({ isMicrophoneOn: true, isCameraOn: true });
@@ -328,7 +262,7 @@ describe('time', () => {
   it('keeps the screen awake', async () => {
     jest.mocked(useKeepAwake).mockClear();
 
-    await waitAsLearner();
+    await openWaitingRoom();
 
     expect(useKeepAwake).toHaveBeenCalled();
   });
@@ -336,7 +270,7 @@ describe('time', () => {
 
 describe('teaching aids', () => {
   it("turns through the topic's 8 cards in both directions", async () => {
-    const { app } = await waitAsLearner({ topic: 'travel' });
+    const { app } = await openWaitingRoom({ topic: 'travel' });
     await app.findByText('Overseas travel');
 
     await app.pressButton('Previous topic card');

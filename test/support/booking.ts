@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { writeUserRecords } from '@/dev/seed/user-records';
-import { createStudyPlan, STUDY_PLAN_ID } from '@/domain/study-plan';
 import type { TutorProfile } from '@/domain/tutor';
 
 import { adminFirestore } from './admin';
 import { launchAs, type RunningApp } from './app';
 import type { LearnerOptions } from './learners';
+import { addStudyPlan } from './session-with-plan';
 import { withTutorsListedFirst } from './tutor-hub';
 import { createSlot, createTutor } from './tutoring';
 import type { TestUser } from './users';
@@ -39,10 +38,7 @@ export async function launchAsSessionLearner(
   { learner }: { learner: TestUser },
   records: LearnerOptions['records'] = {},
 ) {
-  await writeUserRecords(adminFirestore, learner.uid, {
-    studyPlans: { [STUDY_PLAN_ID]: createStudyPlan('primary', 5) },
-    ...records,
-  });
+  await addStudyPlan(learner, records);
   return launchAs(learner);
 }
 

@@ -60,3 +60,9 @@ export async function openRoomAsTutor({ device, ...options }: RoomOptions = {}) 
   await app.pressButton('Join session');
   return { ...session, app };
 }
+
+export async function openWaitingRoom(options: RoomOptions = {}) {
+  const room = await openRoomAsLearner(options);
+  await room.app.findByText('Waiting for Emma to join');
+  return room;
+}

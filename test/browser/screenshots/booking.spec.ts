@@ -1,12 +1,11 @@
 import { hoursToMilliseconds, minutesToMilliseconds } from 'date-fns';
 
-import { writeUserRecords } from '@/dev/seed/user-records';
 import { bookSlotContract, cancelSessionContract } from '@/domain/callables/tutoring';
-import { createStudyPlan, STUDY_PLAN_ID } from '@/domain/study-plan';
 import type { TutorProfile } from '@/domain/tutor';
 import { removeTutor } from '@/functions/src/tutoring/tutors';
 import { adminFirestore } from '@/test/support/admin';
 import { createProgress, createWordId } from '@/test/support/learners';
+import { addStudyPlan } from '@/test/support/session-with-plan';
 import { withTutorsListedFirst } from '@/test/support/tutor-hub';
 import {
   createBookedSession,
@@ -77,8 +76,7 @@ function pressFirstButton(phone: Phone, name: RegExp) {
 async function signInWithHistory(phone: Phone) {
   const displayName = phone.language === 'en' ? 'Xiaoyu' : '小雨';
   const learner = await createSignedInUser({ profile: { displayName }, wallet: { credits: 5 } });
-  await writeUserRecords(adminFirestore, learner.uid, {
-    studyPlans: { [STUDY_PLAN_ID]: createStudyPlan('primary', 10) },
+  await addStudyPlan(learner, {
     wordProgress: Object.fromEntries(
       FORGOTTEN_HEADWORDS.map((word) => [createWordId(word), createProgress({ lapses: 2 })]),
     ),

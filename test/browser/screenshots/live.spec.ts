@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Route } from '@playwright/test';
 import { minutesToMilliseconds } from 'date-fns';
 
 import { joinSessionContract } from '@/domain/callables/tutoring';
@@ -94,6 +94,23 @@ test("tutor's call", async ({ phone }) => {
   await moveSession(sessionId, -minutesToMilliseconds(30));
   await phone.expectText(t('live.ended.writeFeedback'));
   await phone.captureScreen('live-session', 'tutor-ended');
+});
+
+test('connecting, and offline before joining', async ({ phone }) => {
+  const { t, page } = phone;
+  await openSessionDetail(phone);
+  const joinRoute = new Promise<Route>((resolve) => void page.route('**/joinSession', resolve));
+  await phone.pressButton(t('booking.detail.join'));
+  await phone.expectText(t('live.connectingHint'));
+  await phone.captureScreen('live-session', 'connecting');
+
+  await (await joinRoute).abort();
+  await phone.expectText(t('errors.unreachable'));
+  await phone.captureScreen('live-session', 'unreachable');
+  await phone.setOffline(true);
+  await phone.pressButton(t('common.retry'));
+  await phone.expectText(t('common.offlineTitle'));
+  await phone.captureScreen('live-session', 'offline');
 });
 
 test('microphone denied', async ({ phone }) => {
