@@ -41,8 +41,16 @@ export function findPeriod(wallet: Wallet, instant: number): MembershipPeriod | 
   return wallet.periods.find(({ startAt, endAt }) => startAt <= instant && instant < endAt);
 }
 
-/** Returns the included sessions left in the period that contains `instant`; 0 outside any. */
+/**
+ * Returns the first period that has not ended at `instant`. Unlike `findPeriod`, it finds a new
+ * purchase, which starts at the server's time, when the phone's clock is behind.
+ */
+export function findUnexpiredPeriod(wallet: Wallet, instant: number): MembershipPeriod | undefined {
+  return wallet.periods.find(({ endAt }) => instant < endAt);
+}
+
+/** Returns the included sessions left at `instant`; 0 once every period has ended. */
 export function countIncludedSessions(wallet: Wallet, instant: number): number {
-  const period = findPeriod(wallet, instant);
+  const period = findUnexpiredPeriod(wallet, instant);
   return period ? SESSIONS_PER_PERIOD - period.usedSessionCount : 0;
 }

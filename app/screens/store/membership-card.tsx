@@ -8,7 +8,12 @@ import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useWallet } from '@/contexts/account-context';
-import { countIncludedSessions, isMember, SESSIONS_PER_PERIOD } from '@/domain/wallet';
+import {
+  countIncludedSessions,
+  findUnexpiredPeriod,
+  isMember,
+  SESSIONS_PER_PERIOD,
+} from '@/domain/wallet';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useNow } from '@/hooks/use-now';
 
@@ -47,8 +52,7 @@ function MembershipStatus(): ReactElement | null {
   const now = useNow();
   if (wallet.memberUntil === null) return null;
 
-  // A period that was just bought starts at the server's time, which can be later than `now`.
-  const period = wallet.periods.find(({ endAt }) => endAt > now);
+  const period = findUnexpiredPeriod(wallet, now);
   const date = formatDate(wallet.memberUntil, 'date');
   return (
     <Column gap="xs" style={styles.status}>
@@ -58,7 +62,7 @@ function MembershipStatus(): ReactElement | null {
       {period && (
         <AppText variant="caption">
           {t('store.includedSessions', {
-            count: countIncludedSessions(wallet, period.startAt),
+            count: countIncludedSessions(wallet, now),
             date: formatDate(period.endAt, 'day'),
           })}
         </AppText>
