@@ -1,4 +1,5 @@
 import { createOrderContract } from '@/domain/callables/billing';
+import { deleteAccount } from '@/functions/src/account/delete-account';
 import { closeExpiredOrders, createOrder } from '@/functions/src/billing/orders';
 import { adminFirestore, readDocument, serverDependencies } from '@/test/support/admin';
 import { callFunction, getRefusal } from '@/test/support/callables';
@@ -51,6 +52,15 @@ describe('createOrder', () => {
     expect(await getRefusal(user.call(createOrderContract, REQUEST))).toEqual({
       reason: 'signed-out',
     });
+  });
+
+  it('refuses a request that was authorized before the account was deleted', async () => {
+    const { uid } = await createSignedInUser();
+    await deleteAccount(serverDependencies, uid);
+
+    const call = createOrder(serverDependencies, { ...REQUEST, userId: uid });
+
+    expect(await getRefusal(call)).toEqual({ reason: 'signed-out' });
   });
 
   it('refuses a store that has no verifier', async () => {

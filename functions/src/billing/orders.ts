@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { RefusalError } from '../callable';
 import type { ServerDependencies } from '../dependencies';
 import type { StoreVerifier } from './store-verifier';
+import { openWallet } from './wallet';
 
 import type { BillingRefusalReason } from '@/domain/callables/billing';
 import {
@@ -48,7 +49,13 @@ export async function createOrder(
     createdAt: dependencies.now(),
     refundedAt: null,
   };
-  await getOrderReference(dependencies.firestore, orderId).create(order);
+  const { firestore } = dependencies;
+  await firestore.runTransaction(async (transaction) => {
+    // A deletion removes the wallet before the orders, so no order is written after its clean-up.
+    const wallet = await openWallet(firestore, transaction, fields.userId);
+    if (!wallet) throw new BillingRefusalError('signed-out');
+    transaction.create(getOrderReference(firestore, orderId), order);
+  });
   return { orderId, amountFen: order.amountFen };
 }
 

@@ -19,7 +19,7 @@ async function getOrder({ firestore }: ServerDependencies, orderId: string): Pro
   return parseOrder(await getOrderReference(firestore, orderId).get());
 }
 
-async function askStore(
+async function fetchStoreTransaction(
   verifier: StoreVerifier,
   receipt: string,
 ): Promise<StoreTransaction | null> {
@@ -69,7 +69,8 @@ export async function confirmPayment(
   const order = await getOrder(dependencies, orderId);
   if (!order) throw new BillingRefusalError('not-found');
 
-  const storeTransaction = await askStore(requireVerifier(dependencies, order.store), receipt);
+  const verifier = requireVerifier(dependencies, order.store);
+  const storeTransaction = await fetchStoreTransaction(verifier, receipt);
   const payment = storeTransaction && { store: order.store, orderId, storeTransaction };
   if (!payment || !isPaymentForOrder(dependencies, payment, order)) {
     if (callerUid === order.userId) {
@@ -93,7 +94,7 @@ export async function handleStoreNotification(
   const receipt = verifier.parseNotification(body);
   if (receipt === null || receipt.length > MAX_RECEIPT_LENGTH) return;
 
-  const storeTransaction = await askStore(verifier, receipt);
+  const storeTransaction = await fetchStoreTransaction(verifier, receipt);
   const orderId = z.uuid().safeParse(storeTransaction?.orderId).data;
   if (!storeTransaction || !orderId) return;
 
