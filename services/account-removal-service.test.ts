@@ -1,9 +1,47 @@
+import { FirebaseError } from 'firebase/app';
 import { signOut } from 'firebase/auth';
 
+import { adminFirestore } from '@/test/support/admin';
 import { TestDevice } from '@/test/support/device';
 import { createUser } from '@/test/support/users';
 
-import { closeAccount } from './account-removal-service';
+import { closeAccount, deleteAccount } from './account-removal-service';
+
+describe('deleteAccount', () => {
+  async function openNewAccount() {
+    return new TestDevice().openAccount(await createUser());
+  }
+
+  it('rejects and stays signed in when the ID token cannot be refreshed', async () => {
+    const account = await openNewAccount();
+    jest
+      .spyOn(account.firebase.auth.currentUser!, 'getIdToken')
+      .mockRejectedValue(new FirebaseError('auth/network-request-failed', 'No connection'));
+
+    await expect(deleteAccount(account)).rejects.toMatchObject({ reason: 'unreachable' });
+
+    expect(account.getSignOutReason()).toBeNull();
+  });
+
+  it('signs out when an earlier call has already deleted the profile', async () => {
+    const account = await openNewAccount();
+    await adminFirestore.doc(`users/${account.uid}`).delete();
+
+    await deleteAccount(account);
+
+    expect(account.getSignOutReason()).toBe('deleted');
+  });
+
+  it('resolves when the reply is lost after the profile listener reported the deletion', async () => {
+    const account = await openNewAccount();
+    jest.spyOn(globalThis, 'fetch').mockImplementationOnce(async () => {
+      await account.signOut('deleted');
+      throw new TypeError('fetch failed');
+    });
+
+    await expect(deleteAccount(account)).resolves.toBeUndefined();
+  });
+});
 
 it.each([
   { exit: 'app exit', hasUnsyncedEdit: false, expectedFileCount: 1 },

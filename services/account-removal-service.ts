@@ -1,18 +1,24 @@
-import { hasReason } from '@/domain/app-error';
+import { AppError, hasReason } from '@/domain/app-error';
 import { deleteAccountContract } from '@/domain/callables/account';
 
 import { type Account, getDatabaseFileName } from './account';
 import { deleteDownloads } from './exercises/download-service';
-import { callFunction } from './firebase/requests';
+import { callFunction, requestServer } from './firebase/requests';
 import { countUnsyncedRows } from './sync/local-versions';
 
 /** Deletes the account on the server and signs out. `closeAccount` then erases the local data. */
 export async function deleteAccount(account: Account): Promise<void> {
+  const user = account.firebase.auth.currentUser;
+  if (!user) throw new AppError('signed-out');
+  // The Functions SDK omits an ID token that it fails to refresh. The server would then reply
+  // `signed-out`, as it does for an account that an earlier call has deleted.
+  await requestServer(account, () => user.getIdToken());
   try {
     await callFunction(account, deleteAccountContract, {});
   } catch (error) {
-    // This is the reply when an earlier call timed out here but completed on the server.
-    if (!hasReason(error, 'signed-out')) throw error;
+    // The profile listener can report the deletion although the call's reply is lost.
+    const isDeleted = hasReason(error, 'signed-out') || account.getSignOutReason() === 'deleted';
+    if (!isDeleted) throw error;
   }
   await account.signOut('deleted');
 }
