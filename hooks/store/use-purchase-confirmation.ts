@@ -58,20 +58,23 @@ export function usePurchaseRecovery(): void {
 export function usePurchaseRestore(): ConfirmationAction {
   const { t } = useTranslation();
   const { showToast } = useOverlays();
+  const describeResult = (confirmations: Confirmation[]): string => {
+    if (hasPaidOutcome(confirmations)) return t('store.purchaseConfirmed');
+    const isSettled = confirmations.every(({ outcome }) => outcome === 'revoked');
+    return t(isSettled ? 'store.nothingToRestore' : 'store.restoreUnconfirmed');
+  };
   return usePurchaseConfirmation({
-    onSuccess: (confirmations) =>
-      showToast({
-        text: t(
-          hasPaidOutcome(confirmations) ? 'store.purchaseConfirmed' : 'store.nothingToRestore',
-        ),
-      }),
+    onSuccess: (confirmations) => showToast({ text: describeResult(confirmations) }),
     onError: useErrorToast(),
   });
 }
 
 function getProgress({ data, isError }: ConfirmationAction, orderId: string): PaymentProgress {
   if (isError) return 'unconfirmed';
-  const outcome = data?.find((confirmation) => confirmation.orderId === orderId)?.outcome;
+  if (!data) return 'confirming';
+  const outcome = data.find((confirmation) => confirmation.orderId === orderId)?.outcome;
+  // The store did not list the purchase. If recovery has finished it, the order document says so.
+  if (outcome === undefined) return 'unconfirmed';
   if (outcome === 'refused' || outcome === 'revoked') return 'failed';
   // After `paid`, the progress stays `confirming` until the order document arrives.
   return outcome === 'pending' ? 'pending' : 'confirming';

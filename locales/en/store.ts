@@ -25,6 +25,7 @@ export const store = {
   oneTimePurchase: 'A one-time purchase',
   restore: 'Restore purchases',
   nothingToRestore: 'Nothing to restore. Your account is up to date.',
+  restoreUnconfirmed: "The app store hasn't confirmed your payment. Try later, or contact support.",
   purchaseConfirmed: 'Purchase confirmed.',
   paymentCancelled: "Payment cancelled. You weren't charged.",
   orders: 'Order history',
@@ -39,7 +40,7 @@ export const store = {
     tradeNo: 'Store reference',
   },
   creditBalance: 'Session credits: {{count}}',
-  carryOn: 'Continue',
+  continue: 'Continue',
   checkAgain: 'Check again',
   backToStore: 'Back to the store',
   states: {

@@ -20,6 +20,7 @@ export const store = {
   oneTimePurchase: '一次性购买，不会再次扣款',
   restore: '恢复购买',
   nothingToRestore: '没有需要恢复的购买，账号已是最新状态。',
+  restoreUnconfirmed: '应用商店还没有确认这笔付款，请稍后再试或联系客服。',
   purchaseConfirmed: '购买已确认到账。',
   paymentCancelled: '已取消支付，没有扣款。',
   orders: '订单记录',
@@ -29,7 +30,7 @@ export const store = {
   order: '订单详情',
   orderFields: { product: '商品', amount: '金额', createdAt: '下单时间', tradeNo: '商店交易号' },
   creditBalance: '现有课时 {{count}} 节',
-  carryOn: '继续',
+  continue: '继续',
   checkAgain: '重新查询',
   backToStore: '返回商店',
   states: {

@@ -8,7 +8,8 @@ import type { PurchaseResult } from '@/domain/purchase';
 import type { Product } from '@/domain/store';
 
 import type { Account } from '../account';
-import { callFunction } from '../firebase/requests';
+import { callFunction, REQUEST_TIMEOUT_MS } from '../firebase/requests';
+import { withTimeout } from '../timeout';
 import type { Billing, StorePurchase } from './billing';
 
 export interface Checkout {
@@ -27,6 +28,11 @@ function requireBilling({ billing }: Account): Billing {
   return billing;
 }
 
+/** Confirmations run in series, so a `storeRequest` that never settles would block all later ones. */
+function withStoreTimeout<T>(storeRequest: Promise<T>): Promise<T> {
+  return withTimeout(storeRequest, REQUEST_TIMEOUT_MS, 'store-unavailable');
+}
+
 /** Creates an order and shows the store's payment sheet for it. This alone grants nothing. */
 export async function buyProduct(account: Account, product: Product): Promise<Checkout> {
   const billing = requireBilling(account);
@@ -42,7 +48,7 @@ async function confirmPurchase(account: Account, purchase: StorePurchase): Promi
   const orderId = purchase.orderId.toLowerCase();
   try {
     const { outcome } = await callFunction(account, confirmPaymentContract, purchase);
-    if (outcome !== 'pending') await requireBilling(account).finish(purchase);
+    if (outcome !== 'pending') await withStoreTimeout(requireBilling(account).finish(purchase));
     return { orderId, outcome };
   } catch (error) {
     if (!hasReason(error, 'receipt-invalid') && !hasReason(error, 'not-found')) throw error;
@@ -55,7 +61,7 @@ async function confirmPurchase(account: Account, purchase: StorePurchase): Promi
  * Rejects if any got no answer, but only after the others have had theirs.
  */
 export async function confirmUnfinishedPurchases(account: Account): Promise<Confirmation[]> {
-  const purchases = await requireBilling(account).restore();
+  const purchases = await withStoreTimeout(requireBilling(account).restore());
   const confirmations = purchases.map((purchase) => confirmPurchase(account, purchase));
   await Promise.allSettled(confirmations);
   return Promise.all(confirmations);

@@ -76,6 +76,29 @@ describe('a purchase', () => {
     expect(await app.findByText('Session credits: 5')).toBeOnTheScreen();
   });
 
+  it('stops confirming when the store does not list it after a success', async () => {
+    const app = await openStore();
+    jest.spyOn(app.billing, 'restore').mockResolvedValue([]);
+
+    await payForCredits(app, 'success');
+
+    expect(await app.findByRole('button', { name: 'Check again' })).toBeOnTheScreen();
+  });
+
+  it('is granted on reconnecting when the network is lost during payment', async () => {
+    const app = await openStore();
+    app.billing.setPaymentSheet(async () => {
+      await app.device.setOnline(false);
+      return 'success';
+    });
+    await app.pressButton('Pay ¥1,888');
+    await app.findByRole('heading', { name: 'Your order' });
+
+    await app.device.setOnline(true);
+
+    expect(await app.findByRole('heading', { name: 'Paid' })).toBeOnTheScreen();
+  });
+
   it('is granted when a parent approves after 40 minutes', async () => {
     const app = await buyCredits('pending', 'Awaiting payment');
     await runClosingJobAfter(app.user.uid, 40);
@@ -144,6 +167,15 @@ describe('the Store', () => {
     await app.pressButton('Restore purchases');
 
     expect(await app.findByText(/^Nothing to restore/)).toBeOnTheScreen();
+  });
+
+  it('says that a restored payment is unconfirmed when the server refuses it', async () => {
+    const app = await buyCredits('unknown-receipt', 'Payment failed');
+    await app.pressButton('Back to the store');
+
+    await app.pressButton('Restore purchases');
+
+    expect(await app.findByText(/^The app store hasn't confirmed your payment/)).toBeOnTheScreen();
   });
 
   it('shows the included sessions of a membership as soon as it is bought', async () => {

@@ -145,7 +145,7 @@ function CheckoutActions({
     case 'unconfirmed':
       return <Button label={t('store.checkAgain')} onPress={onRetry} />;
     case 'paid':
-      return <Button label={t('store.carryOn')} onPress={leaveStore} />;
+      return <Button label={t('store.continue')} onPress={leaveStore} />;
     case 'pending':
       return <Button variant="secondary" label={t('common.ok')} onPress={leaveStore} />;
     default:
