@@ -27,6 +27,8 @@ export function SettingsScreen(): ReactElement {
   const contact = useSetting('signedInUser')?.contact ?? '';
   const signOut = useSignOut();
   const isLearner = role === 'learner';
+  // A tutor's name is on the tutor card.
+  const learnerName = isLearner ? displayName : '';
 
   return (
     <Screen
@@ -34,7 +36,7 @@ export function SettingsScreen(): ReactElement {
         <BadgeHeader
           icon="person"
           tone="tutor"
-          title={displayName || t('common.tabs.me')}
+          title={learnerName || t('common.tabs.me')}
           subtitle={formatContact(contact)}
         />
       }
@@ -43,7 +45,7 @@ export function SettingsScreen(): ReactElement {
       <ReminderSection />
       <SectionHeading title={t('settings.appSection')} />
       <Menu>
-        <NameItem />
+        {isLearner && <NameItem />}
         <LanguageItem />
         {isLearner && <DownloadsItem />}
         {isLearner && <SyncItem />}
