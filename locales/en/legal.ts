@@ -33,6 +33,10 @@ export const legal = {
         body: 'Turn up the volume and switch off silent mode. Your phone also needs an English voice. On iPhone, open Settings › Accessibility › Spoken Content › Voices. On Android, search Settings for "text-to-speech".',
       },
       {
+        heading: 'My reminders arrive late',
+        body: 'On Android, search Settings for "Alarms & reminders" and allow Oriole. Without it, your phone may hold reminders back to save battery.',
+      },
+      {
         heading: 'Can I cancel a tutor session?',
         body: "Cancel at least 2 hours before the start and you get the session back. You also get it back if the tutor cancels, or hasn't joined 10 minutes after the start.",
       },
