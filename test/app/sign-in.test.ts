@@ -15,10 +15,18 @@ function convertToFullWidth(text: string) {
   return text.replace(/\d/g, (digit) => String.fromCharCode(0xff10 + Number(digit)));
 }
 
-async function submitNumber(text: string, { hasConsent = true } = {}) {
+async function enterNumber(text: string, { hasConsent = true } = {}) {
   const app = launchApp(new TestDevice());
   await app.typeText(/^Mobile number/, text);
-  if (hasConsent) await app.pressCheckbox(CONSENT_LABEL);
+  if (hasConsent) {
+    await app.pressCheckbox(CONSENT_LABEL);
+    await app.findByRole('checkbox', { name: CONSENT_LABEL, checked: true });
+  }
+  return app;
+}
+
+async function submitNumber(text: string, options?: { hasConsent: boolean }) {
+  const app = await enterNumber(text, options);
   await app.pressButton('Send code');
   return app;
 }
@@ -66,10 +74,22 @@ describe('the contact', () => {
     expect(app.getByDisplayValue('138 0013 8000')).toBeOnTheScreen();
   });
 
-  it('can be sent again after a request times out', async () => {
+  it('shows progress while its request is pending', async () => {
     jest.spyOn(globalThis, 'fetch').mockReturnValueOnce(new Promise(() => {}));
+
     const app = await submitNumber(createPhoneNumber());
-    await app.findByRole('button', { name: 'Send code', busy: true });
+
+    expect(await app.findByRole('button', { name: 'Send code', busy: true })).toBeOnTheScreen();
+  });
+
+  it('can be sent again after a request times out at 15 seconds', async () => {
+    jest.spyOn(globalThis, 'fetch').mockReturnValueOnce(new Promise(() => {}));
+    const app = await enterNumber(createPhoneNumber());
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    fireEvent.press(app.getByRole('button', { name: 'Send code' }));
+    // The extra millisecond runs the zero-delay timers that deliver the error to React.
+    await jest.advanceTimersByTimeAsync(secondsToMilliseconds(15) + 1);
+    jest.useRealTimers();
     await app.findByText(/taking too long/);
 
     await app.pressButton('Send code');
