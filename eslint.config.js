@@ -9,7 +9,7 @@ const ALLOWED_IMPORTS = {
   hooks: ['contexts', 'services', 'locales', 'domain'],
   contexts: ['services', 'locales', 'domain'],
   services: ['domain'],
-  components: ['constants', 'domain'],
+  components: ['constants', 'domain', 'locales', 'contexts/overlay-context'],
   constants: [],
   locales: ['domain'],
   domain: [],
@@ -43,6 +43,11 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      // React Navigation's route types are registered through such an interface.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       'no-nested-ternary': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
     },

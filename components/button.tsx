@@ -40,6 +40,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const color = CONTENT_COLORS[variant];
+  const hasGlow = variant === 'primary' && tone === 'primary' && !isDisabled;
   const bodyStyle = [styles.body, isCompact && styles.compact];
   const content = (
     <>
@@ -62,10 +63,10 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      style={style}
+      style={[hasGlow && styles.glow, style]}
     >
       {variant === 'primary' ? (
-        <Gradient tone={tone} style={[bodyStyle, tone === 'primary' && !isDisabled && styles.glow]}>
+        <Gradient tone={tone} style={bodyStyle}>
           {content}
         </Gradient>
       ) : (
@@ -87,7 +88,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   compact: { minHeight: sizes.touchTarget },
-  glow: { boxShadow: shadows.primary },
+  // On iOS a gradient clips its own shadow, so the parent draws it.
+  glow: { borderRadius: radii.control, boxShadow: shadows.primary },
   secondary: { borderWidth: 2, borderColor: colors.outline },
   destructive: { backgroundColor: colors.destructive },
   text: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },

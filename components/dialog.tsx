@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
 import type { OpenDialog } from '@/contexts/overlay-context';
@@ -20,49 +20,41 @@ export function Dialog({
 }: OpenDialog): ReactElement {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={() => onAnswer(false)}
-    >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.frame}>
-        <Column role="alertdialog" aria-label={title} style={styles.dialog}>
-          <Column isCentered style={styles.text}>
-            <IconBadge
-              icon={isDestructive ? 'warning' : 'information'}
-              tone={isDestructive ? 'writing' : 'primary'}
-              size={80}
-              isRound
-            />
-            <AppText role="heading" variant="heading" isCentered>
-              {title}
-            </AppText>
-            <AppText color={colors.textSecondary} isCentered>
-              {message}
-            </AppText>
-          </Column>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'destructive' : 'primary'}
-            onPress={() => onAnswer(true)}
+    <ScrollView aria-modal style={styles.scrim} contentContainerStyle={styles.frame}>
+      <Column role="alertdialog" aria-label={title} style={styles.dialog}>
+        <Column isCentered style={styles.text}>
+          <IconBadge
+            icon={isDestructive ? 'warning' : 'information'}
+            tone={isDestructive ? 'writing' : 'primary'}
+            size={80}
+            isRound
           />
-          {cancelLabel !== null && (
-            <Button
-              label={cancelLabel ?? t('common.cancel')}
-              variant="secondary"
-              onPress={() => onAnswer(false)}
-            />
-          )}
+          <AppText role="heading" variant="heading" isCentered>
+            {title}
+          </AppText>
+          <AppText color={colors.textSecondary} isCentered>
+            {message}
+          </AppText>
         </Column>
-      </ScrollView>
-    </Modal>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          onPress={() => onAnswer(true)}
+        />
+        {cancelLabel !== null && (
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={() => onAnswer(false)}
+          />
+        )}
+      </Column>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { backgroundColor: colors.scrim },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   frame: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
   dialog: {
     padding: spacing.xl,

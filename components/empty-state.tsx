@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, shadows, spacing, type Tone } from '@/constants/theme';
+import { colors, radii, spacing, type Tone } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { Button, type ButtonProps } from './button';
@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.xl },
   picture: { marginBottom: spacing.xl },
   card: { width: 96, height: 120, borderRadius: radii.card },
-  frontCard: { alignItems: 'center', justifyContent: 'center', boxShadow: shadows.raised },
+  frontCard: { alignItems: 'center', justifyContent: 'center' },
   backCard: {
     position: 'absolute',
     top: spacing.sm,

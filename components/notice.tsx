@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
 
@@ -27,13 +27,7 @@ export function Notice({
   return (
     <Row gap="sm" style={styles.notice}>
       <Icon name={icon} size={18} color={iconColor} />
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="caption"
-        color={textColor}
-        style={styles.text}
-      >
+      <AppText role="alert" variant="caption" color={textColor} style={styles.text}>
         {text}
       </AppText>
       {action}
@@ -42,6 +36,9 @@ export function Notice({
 }
 
 export function ErrorNotice({ text }: { text: string }): ReactElement {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
   return (
     <Shake key={text}>
       <Notice icon="alert-circle" text={text} iconColor={colors.error} textColor={colors.error} />

@@ -3,9 +3,13 @@ import type { ReactElement } from 'react';
 import { useOverlays, useOverlayState } from '@/contexts/overlay-context';
 
 import { Dialog } from './dialog';
+import { ModalWindow } from './modal-window';
 import { Toast } from './toast';
 
-/** Shows the current dialog and toast. A sheet is a separate native window, so it has its own. */
+/**
+ * Shows the current dialog and toast. An open sheet draws them in its own window, because iOS
+ * cannot dismiss two stacked windows at once.
+ */
 export function OverlayHost({ isInSheet = false }: { isInSheet?: boolean }): ReactElement | null {
   const { dialog, toast, sheetCount } = useOverlayState();
   const { hideToast } = useOverlays();
@@ -13,7 +17,12 @@ export function OverlayHost({ isInSheet = false }: { isInSheet?: boolean }): Rea
 
   return (
     <>
-      {dialog && <Dialog {...dialog} />}
+      {dialog && isInSheet && <Dialog {...dialog} />}
+      {dialog && !isInSheet && (
+        <ModalWindow onRequestClose={() => dialog.onAnswer(false)}>
+          <Dialog {...dialog} />
+        </ModalWindow>
+      )}
       {toast && <Toast key={toast.text} {...toast} onHide={hideToast} />}
     </>
   );

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +14,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Set to false when a child scrolls by itself, as a `List` does. */
   isScrollable?: boolean;
+  /** The content scrolls back to its top when this changes. */
+  scrollKey?: string;
   onRefresh?(): Promise<unknown>;
   onTouchStart?(): void;
   children: ReactNode;
@@ -26,6 +28,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  scrollKey,
   onRefresh,
   onTouchStart,
   children,
@@ -37,6 +40,11 @@ export function Screen({
     paddingTop: insets.top + spacing.md,
     paddingBottom: hasTabBar ? 0 : insets.bottom,
   };
+  const scrollRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (scrollKey !== undefined) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
 
   return (
     <LinearGradient colors={BACKGROUND} style={[styles.fill, safeArea]} onTouchStart={onTouchStart}>
@@ -45,6 +53,7 @@ export function Screen({
         {header && <View style={styles.header}>{header}</View>}
         {isScrollable ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '@/constants/theme';
@@ -10,6 +10,7 @@ import { FadeIn } from './animations';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
+import { ModalWindow } from './modal-window';
 import { OverlayHost } from './overlay-host';
 
 interface SheetProps {
@@ -32,17 +33,17 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { registerSheet } = useOverlays();
+  const { registerSheet, store } = useOverlays();
   useEffect(() => registerSheet(), [registerSheet]);
 
+  const closeFrontmost = (): void => {
+    const { dialog } = store.getState();
+    if (dialog) dialog.onAnswer(false);
+    else onClose();
+  };
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <ModalWindow onRequestClose={closeFrontmost}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.frame, !isBackdropClear && styles.scrim]}
@@ -69,7 +70,7 @@ export function Sheet({
         </FadeIn>
       </KeyboardAvoidingView>
       <OverlayHost isInSheet />
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -1,7 +1,8 @@
 import { setAudioModeAsync } from 'expo-audio';
 
 /**
- * Prepares the audio session for short sounds, which lower other apps' audio while they play.
+ * Prepares the audio session for short sounds, which play over other apps' audio. Ducking would
+ * last on iOS until the session is deactivated, which speech synthesis never does.
  * iOS routes playback to the earpiece while `allowsRecording` is on.
  */
 export function enterPlaybackMode(): Promise<void> {
@@ -9,6 +10,6 @@ export function enterPlaybackMode(): Promise<void> {
     playsInSilentMode: true,
     allowsRecording: false,
     shouldPlayInBackground: false,
-    interruptionMode: 'duckOthers',
+    interruptionMode: 'mixWithOthers',
   });
 }

@@ -9,6 +9,7 @@ async function startClip() {
     addListener: jest.fn(() => ({ remove: jest.fn() })),
     play: jest.fn(),
     pause: jest.fn(),
+    release: jest.fn(),
     remove: jest.fn(),
   };
   jest.mocked(createAudioPlayer).mockReturnValue(player);
@@ -35,7 +36,7 @@ it('releases the player when the clip ends', async () => {
   reportStatus({ isLoaded: true, didJustFinish: true });
   await outcome;
 
-  expect(player.remove).toHaveBeenCalledTimes(1);
+  expect(player.release).toHaveBeenCalledTimes(1);
 });
 
 it('silences the player when stopped', async () => {
@@ -51,6 +52,14 @@ it('rejects with audio-failed when the clip does not load', async () => {
   const { outcome } = await startClip();
 
   await jest.advanceTimersByTimeAsync(4000);
+
+  expect(await outcome).toMatchObject({ reason: 'audio-failed' });
+});
+
+it('rejects with audio-failed when playback fails after loading', async () => {
+  const { outcome, reportStatus } = await startClip();
+
+  reportStatus({ isLoaded: true, error: 'Decoding failed' });
 
   expect(await outcome).toMatchObject({ reason: 'audio-failed' });
 });

@@ -18,15 +18,19 @@ const LOAD_TIMEOUT_MS = 4000;
 
 function playUntilAborted(uri: string, signal: AbortSignal): Promise<void> {
   return new Promise((resolve, reject) => {
-    const player = createAudioPlayer({ uri });
-    const loadTimer = setTimeout(() => {
-      reject(new AppError('audio-failed'));
-      finishPlayback();
-    }, LOAD_TIMEOUT_MS);
+    // By default iOS deactivates the session after a pause, which cuts off the sound that follows.
+    const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
+    const loadTimer = setTimeout(failPlayback, LOAD_TIMEOUT_MS);
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
       if (status.isLoaded) clearTimeout(loadTimer);
-      if (status.didJustFinish) finishPlayback();
+      if (status.error) failPlayback();
+      else if (status.didJustFinish) finishPlayback();
     });
+
+    function failPlayback(): void {
+      reject(new AppError('audio-failed'));
+      finishPlayback();
+    }
 
     function finishPlayback(): void {
       signal.removeEventListener('abort', finishPlayback);
@@ -34,6 +38,7 @@ function playUntilAborted(uri: string, signal: AbortSignal): Promise<void> {
       subscription.remove();
       player.pause();
       player.remove();
+      player.release();
       resolve();
     }
 

@@ -8,6 +8,7 @@ import { matchLanguage } from '@/domain/language';
 
 import type { AppDependencies } from '../dependencies';
 import type { FirebaseClients } from '../firebase/clients';
+import { followConnectivity } from '../firebase/connectivity';
 import { createAudioFiles } from './audio-files';
 import { createClipPlayer } from './clip-player';
 import { createDateTimePicker } from './date-time-picker';
@@ -21,6 +22,9 @@ import { createTrackPlayer } from './track-player';
 
 /** Builds the dependencies from the phone's own modules. */
 export function createDeviceDependencies(firebase: FirebaseClients): AppDependencies {
+  const deviceStatus = createDeviceStatusStore();
+  followConnectivity(firebase.firestore, deviceStatus);
+
   return {
     firebase,
     databaseFiles: {
@@ -33,7 +37,7 @@ export function createDeviceDependencies(firebase: FirebaseClients): AppDependen
       getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
       toDate: (instant) => new Date(instant),
     },
-    deviceStatus: createDeviceStatusStore(),
+    deviceStatus,
     speech: createSpeechSynthesizer(),
     clipPlayer: createClipPlayer(),
     voiceRecorder: createVoiceRecorder(),

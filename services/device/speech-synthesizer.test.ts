@@ -78,3 +78,14 @@ it('stays silent when stopped before the voices are listed', async () => {
 
   expect(Speech.speak).not.toHaveBeenCalled();
 });
+
+it('resolves when stopped before the voice has started', async () => {
+  jest.mocked(Speech.speak).mockImplementation(() => {});
+  const synthesizer = createSpeechSynthesizer();
+  const speaking = synthesizer.speak('book', { accent: 'us' });
+  await jest.advanceTimersByTimeAsync(0);
+
+  synthesizer.stop();
+
+  await expect(speaking).resolves.toBeUndefined();
+});

@@ -42,7 +42,12 @@ async function listEnglishVoices(): Promise<Speech.Voice[]> {
   return voices.filter(({ language }) => /^en/i.test(language));
 }
 
-function speakWithVoice(text: string, voice: Speech.Voice, rate: number): Promise<void> {
+function speakWithVoice(
+  text: string,
+  voice: Speech.Voice,
+  rate: number,
+  signal: AbortSignal,
+): Promise<void> {
   return new Promise((resolve, reject) => {
     const startTimer = setTimeout(() => reject(new AppError('no-voice')), ENGINE_TIMEOUT_MS);
     const finishSpeech = (error?: Error): void => {
@@ -50,6 +55,8 @@ function speakWithVoice(text: string, voice: Speech.Voice, rate: number): Promis
       if (error) reject(new AppError('no-voice', {}, error));
       else resolve();
     };
+    // iOS reports nothing for an utterance that is stopped before it starts.
+    signal.addEventListener('abort', () => finishSpeech());
     Speech.speak(text, {
       // Android reads `en-US` as an unknown language, so the voice selects the accent.
       language: 'en',
@@ -65,10 +72,10 @@ function speakWithVoice(text: string, voice: Speech.Voice, rate: number): Promis
 
 export function createSpeechSynthesizer(): SpeechSynthesizer {
   let englishVoices: Speech.Voice[] = [];
-  let latestRequestId = 0;
+  let controller = new AbortController();
 
   const stop = (): void => {
-    latestRequestId += 1;
+    controller.abort();
     void Speech.stop();
   };
 
@@ -76,14 +83,15 @@ export function createSpeechSynthesizer(): SpeechSynthesizer {
     stop,
     async speak(text, { accent, rate = 1 }) {
       stop();
-      const requestId = latestRequestId;
+      controller = new AbortController();
+      const { signal } = controller;
       // An empty list is not cached, so a voice installed later works without a restart.
       if (englishVoices.length === 0) englishVoices = await listEnglishVoices();
       const voice = chooseVoice(englishVoices, accent);
       if (!voice) throw new AppError('no-voice');
 
       await enterPlaybackMode();
-      if (requestId === latestRequestId) await speakWithVoice(text, voice, rate);
+      if (!signal.aborted) await speakWithVoice(text, voice, rate, signal);
     },
   };
 }

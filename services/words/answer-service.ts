@@ -1,30 +1,42 @@
 import { type Grade, scheduleAnswer } from '@/domain/review';
+import type { WordProgress } from '@/domain/user-collections';
 
 import type { Account } from '../account';
 import { getToday } from '../clock';
-import type { WordCard } from './word-cards';
 
-/** Grades the stored progress rather than the card's copy, which a sync may have outdated. */
-export function answerWord(account: Account, wordId: string, grade: Grade): Promise<void> {
+/**
+ * Grades the stored progress rather than a card's copy, which a sync may have outdated.
+ * Returns the progress before the answer, for `undoAnswer`.
+ */
+export async function answerWord(
+  account: Account,
+  wordId: string,
+  grade: Grade,
+): Promise<WordProgress | null> {
   const now = account.clock.now();
   const today = getToday(account.clock);
-  return account.editRecords(async (editor) => {
-    const progress = await editor.get('wordProgress', wordId);
-    const schedule = scheduleAnswer(progress, grade, now);
+  let previous: WordProgress | null = null;
+  await account.editRecords(async (editor) => {
+    previous = await editor.get('wordProgress', wordId);
+    const schedule = scheduleAnswer(previous, grade, now);
     if (!schedule) return;
     await editor.put('wordProgress', wordId, {
       ...schedule,
-      firstAnsweredOn: progress?.firstAnsweredOn ?? today,
-      lastReviewedOn: progress ? today : null,
+      firstAnsweredOn: previous?.firstAnsweredOn ?? today,
+      lastReviewedOn: previous ? today : null,
     });
   });
+  return previous;
 }
 
-/** Restores the progress that `card` had when it was shown. */
-export function undoAnswer(account: Account, { word, progress }: WordCard): Promise<void> {
+export function undoAnswer(
+  account: Account,
+  wordId: string,
+  previous: WordProgress | null,
+): Promise<void> {
   return account.editRecords((editor) =>
-    progress
-      ? editor.put('wordProgress', word.id, progress)
-      : editor.remove('wordProgress', [word.id]),
+    previous
+      ? editor.put('wordProgress', wordId, previous)
+      : editor.remove('wordProgress', [wordId]),
   );
 }

@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 
 import type { AppError } from '@/domain/app-error';
 import type { Grade } from '@/domain/review';
+import type { WordProgress } from '@/domain/user-collections';
 
 import type { Account } from '../account';
 import { getToday } from '../clock';
@@ -44,8 +45,8 @@ export class StudyRound {
   private readonly startedAt: number;
   private readonly acceptTap: () => boolean;
   private latestLoadId = 0;
-  /** How `lastAnsweredCard` was dismissed. */
-  private lastAction: 'grade' | 'markKnown' = 'grade';
+  /** The write that graded `lastAnsweredCard`; null if the card was marked as known instead. */
+  private lastAnswer: Promise<WordProgress | null> | null = null;
 
   constructor(
     private readonly account: Account,
@@ -82,8 +83,9 @@ export class StudyRound {
     const [card] = cards;
     if (!card || isAnswered || !this.acceptTap()) return;
 
-    void this.reportFailure(() => answerWord(this.account, card.word.id, grade));
-    this.lastAction = 'grade';
+    const answer = answerWord(this.account, card.word.id, grade);
+    void this.reportFailure(() => answer);
+    this.lastAnswer = answer;
     this.state.setState(({ answeredCount }) => ({
       answeredCount: answeredCount + 1,
       lastAnsweredCard: card,
@@ -103,7 +105,7 @@ export class StudyRound {
     if (!card || isAnswered || !this.acceptTap()) return;
 
     void this.reportFailure(() => setWordsKnown(this.account, [card.word.id], true));
-    this.lastAction = 'markKnown';
+    this.lastAnswer = null;
     this.state.setState({ lastAnsweredCard: card });
     if (this.wordIds) this.state.setState({ answeredCount: answeredCount + 1 });
     else if (card.progress) this.state.setState({ totalCount: totalCount - 1 });
@@ -118,10 +120,13 @@ export class StudyRound {
   undoLastAnswer(): void {
     const { cards, isAnswered, answeredCount, lastAnsweredCard } = this.state.getState();
     if (!lastAnsweredCard) return;
-    if (this.lastAction === 'markKnown') return void this.undoMarkKnown(lastAnsweredCard);
+    const { account, lastAnswer } = this;
+    if (!lastAnswer) return void this.undoMarkKnown(lastAnsweredCard);
 
     this.latestLoadId += 1;
-    void this.reportFailure(() => undoAnswer(this.account, lastAnsweredCard));
+    void this.reportFailure(async () =>
+      undoAnswer(account, lastAnsweredCard.word.id, await lastAnswer),
+    );
     this.state.setState({
       cards: isAnswered ? cards : [lastAnsweredCard, ...cards],
       answeredCount: answeredCount - 1,
@@ -184,7 +189,7 @@ export class StudyRound {
     else this.state.setState({ cards, isRevealed: false, isAnswered: false });
   }
 
-  private async reportFailure(task: () => Promise<void>): Promise<void> {
+  private async reportFailure(task: () => Promise<unknown>): Promise<void> {
     try {
       await task();
     } catch (error) {

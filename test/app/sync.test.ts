@@ -106,7 +106,7 @@ describe('a stale phone that offers a learned word as new', () => {
 
   it('does not erase the word by undoing its answer', async () => {
     const { uid, second } = await answerOnStalePhone();
-    await undoAnswer(second, { word: { id: 'word' }, progress: null });
+    await undoAnswer(second, 'word', null);
 
     await pushPendingWrites(second);
 
@@ -114,6 +114,19 @@ describe('a stale phone that offers a learned word as new', () => {
       stage: 2,
       isDeleted: false,
     });
+  });
+});
+
+it('restores the pulled stage when the answer to an outdated card is undone', async () => {
+  const { first, second } = await openTwoPhones();
+  await answerWord(first, 'word', 'know');
+  await syncRecords(first, second);
+
+  await undoAnswer(second, 'word', await answerWord(second, 'word', 'forgot'));
+
+  expect(await getRecord(second.database, 'wordProgress', 'word')).toMatchObject({
+    stage: 1,
+    lapses: 0,
   });
 });
 
@@ -200,8 +213,7 @@ it('sees no conflict between successive drafts of one phone', async () => {
 it('converges on two phones after random offline edits', async () => {
   const actions = {
     answer: (account: Account, wordId: string, grade: Grade) => answerWord(account, wordId, grade),
-    undo: (account: Account, wordId: string) =>
-      undoAnswer(account, { word: { id: wordId }, progress: null }),
+    undo: (account: Account, wordId: string) => undoAnswer(account, wordId, null),
     star: (account: Account, wordId: string) => starWords(account, [wordId]),
     unstar: (account: Account, wordId: string) => unstarWord(account, wordId),
     draft: (account: Account, text: string) => saveDraft(account, text),

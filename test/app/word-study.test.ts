@@ -213,6 +213,24 @@ it('keeps a check-in made in Shanghai after the phone moves to Toronto', async (
   expect(await launchApp(device).findByLabelText('2-day streak')).toBeOnTheScreen();
 });
 
+it('keeps a streak through a week of daily rounds with reviews', async () => {
+  const device = new TestDevice();
+  device.clock.advance(-hoursToMilliseconds(7 * 24));
+  const app = await launchAsLearner({}, device);
+
+  // Each morning has 5 new words and the earlier words whose interval has passed.
+  for (const cardCount of [5, 10, 15, 20, 25, 25, 30]) {
+    device.clock.advance(hoursToMilliseconds(24) + minutesToMilliseconds(1));
+    device.setForeground(true);
+    await app.pressButton('Start studying');
+    for (let index = 0; index < cardCount; index += 1) await app.pressButton(/^Know,/);
+    await app.pressButton('Check in');
+    await app.pressButton('Back to Home');
+  }
+
+  expect(await app.findByLabelText('7-day streak')).toBeOnTheScreen();
+});
+
 it('uploads ten offline answers after the app is killed and reopened offline', async () => {
   const app = await launchAsLearner({ plan: { dailyNew: 10 } });
   await app.device.setOnline(false);

@@ -1,11 +1,12 @@
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
-import { disableNetwork, enableNetwork, terminate } from 'firebase/firestore';
+import { terminate } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 
 import { createEmulatorClients } from '@/dev/emulator-clients';
 import { LOOPBACK_HOST } from '@/dev/emulator-config';
 import { type Account, openAccount } from '@/services/account';
+import { followConnectivity } from '@/services/firebase/connectivity';
 import { createFakeDependencies } from '@/test/fakes/dependencies';
 
 import type { TestUser } from './users';
@@ -28,7 +29,8 @@ export class TestDevice {
         projectId,
       }),
     );
-    const { firebase, databaseFiles } = this.dependencies;
+    const { firebase, databaseFiles, deviceStatus } = this.dependencies;
+    followConnectivity(firebase.firestore, deviceStatus);
     this.cleanups.push(databaseFiles.removeDirectory, async () => {
       await terminate(firebase.firestore);
       await deleteApp(firebase.auth.app);
@@ -53,9 +55,7 @@ export class TestDevice {
   }
 
   async setOnline(isOnline: boolean): Promise<void> {
-    const { firebase, deviceStatus } = this.dependencies;
-    await (isOnline ? enableNetwork : disableNetwork)(firebase.firestore);
-    deviceStatus.setState({ isOnline });
+    this.dependencies.deviceStatus.setState({ isOnline });
   }
 
   /** Backgrounding pushes pending writes at once; foregrounding pulls. */

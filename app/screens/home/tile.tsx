@@ -43,7 +43,7 @@ export function Tile({ title, caption, icon, tone, onPress }: TileProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  target: { flex: 1 },
+  target: { flex: 1, borderRadius: radii.tile, boxShadow: shadows.raised },
   tile: {
     flexGrow: 1,
     minHeight: 76,
@@ -52,7 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
     borderRadius: radii.tile,
-    boxShadow: shadows.raised,
   },
   text: { flex: 1, gap: 2 },
 });

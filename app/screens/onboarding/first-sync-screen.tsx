@@ -20,17 +20,19 @@ export function FirstSyncScreen(): ReactElement {
   const error = useStore(sync.activity, (activity) => activity.error);
   const signOut = useSignOut();
 
+  const signOutButton = (
+    <Button variant="text" label={t('auth.signOut')} onPress={() => signOut.mutate()} />
+  );
+
   if (error) {
     return (
-      <Screen>
-        <ErrorState error={error} onRetry={() => void sync.syncAll()}>
-          <Button variant="text" label={t('auth.signOut')} onPress={() => signOut.mutate()} />
-        </ErrorState>
+      <Screen footer={signOutButton}>
+        <ErrorState error={error} onRetry={() => void sync.syncAll()} />
       </Screen>
     );
   }
   return (
-    <Screen>
+    <Screen footer={signOutButton}>
       <Column isFlexible isCentered>
         <Logo size={120} />
         <AppText role="heading" variant="heading" isCentered>

@@ -23,6 +23,7 @@ import { type DaySummary, useDaySummary } from '@/hooks/words/use-daily-status';
 const DAY_MARK_SIZE = 32;
 
 export function CheckInScreen(): ReactElement {
+  const { t } = useTranslation();
   useEffect(() => void notificationAsync(NotificationFeedbackType.Success), []);
 
   return (

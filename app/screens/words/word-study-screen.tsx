@@ -30,6 +30,7 @@ export function WordStudyScreen({
 
   return (
     <Screen
+      scrollKey={state.cards[0]?.word.id}
       onTouchStart={recordActivity}
       header={<RoundHeader state={state} round={round} />}
       footer={<RoundActions state={state} round={round} />}
