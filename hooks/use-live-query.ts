@@ -8,6 +8,8 @@ import type { Account } from '@/services/account';
 import type { Observer, Unsubscribe } from '@/services/firebase/listeners';
 import { REQUEST_TIMEOUT_MS } from '@/services/firebase/requests';
 
+import { useHasSyncStarted } from './use-server-sync';
+
 interface LiveResult<Data> {
   subscriptionKey: string;
   data?: Data;
@@ -26,13 +28,14 @@ export function useLiveQuery<Data>(
 ): QueryState<Data> {
   const account = useAccount();
   const isOnline = useIsOnline();
+  const hasSyncStarted = useHasSyncStarted();
   const [retryCount, setRetryCount] = useState(0);
   const [result, setResult] = useState<LiveResult<Data> | null>(null);
   const subscriptionKey = `${key}/${retryCount}`;
   const startListener = useEffectEvent((observer: Observer<Data>) => subscribe(account, observer));
 
   useEffect(() => {
-    if (!isOnline) return;
+    if (!isOnline || !hasSyncStarted) return;
     const reportResult = (outcome: Omit<LiveResult<Data>, 'subscriptionKey'>): void => {
       clearTimeout(timer);
       setResult({ subscriptionKey, ...outcome });
@@ -49,7 +52,7 @@ export function useLiveQuery<Data>(
       clearTimeout(timer);
       unsubscribe();
     };
-  }, [subscriptionKey, isOnline]);
+  }, [subscriptionKey, isOnline, hasSyncStarted]);
 
   const refetch = (): void => setRetryCount((count) => count + 1);
   if (!isOnline) return { data: undefined, error: OFFLINE_ERROR, refetch };

@@ -5,13 +5,12 @@ import { useDependencies } from '@/contexts/dependencies-context';
 import type { QueryState } from '@/domain/query-state';
 import { type Account, openAccount } from '@/services/account';
 import { closeAccount } from '@/services/account-removal-service';
-import { watchProfileAndWallet } from '@/services/profile-service';
 
 import { useErrorToast } from './use-action';
 
 /**
- * Opens the user's database and keeps it in sync with the server until unmounting.
- * When the account is deleted, on this phone or another, it signs out and erases the local data.
+ * Opens the user's database until unmounting, and reloads queries after each write to it.
+ * Closing erases the local data if the account was deleted.
  */
 export function useOpenedAccount(uid: string): QueryState<Account> {
   const dependencies = useDependencies();
@@ -39,14 +38,8 @@ export function useOpenedAccount(uid: string): QueryState<Account> {
       // A first load that is still running may have read the database before this write.
       void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
     });
-    const unsubscribeProfile = watchProfileAndWallet(
-      account,
-      () => void account.signOut('deleted'),
-    );
-    account.sync.start();
     return () => {
       unsubscribeDatabase();
-      unsubscribeProfile();
       queryClient.clear();
     };
   }, [account, queryClient]);

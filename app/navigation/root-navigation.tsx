@@ -7,6 +7,7 @@ import { AccountContext, UserStateContext, useUserState } from '@/contexts/accou
 import { useReminderRemoval } from '@/hooks/reminders/use-reminder-removal';
 import { usePurchaseRecovery } from '@/hooks/store/use-purchase-confirmation';
 import { useOpenedAccount } from '@/hooks/use-opened-account';
+import { useServerSync } from '@/hooks/use-server-sync';
 import { useSignedInUser } from '@/hooks/use-signed-in-user';
 import { useUserStateQuery } from '@/hooks/use-user-state-query';
 
@@ -40,6 +41,7 @@ function AccountGate({ uid }: { uid: string }): ReactElement {
 function UserStateGate(): ReactElement {
   usePurchaseRecovery();
   const { data: userState, error, refetch } = useUserStateQuery();
+  useServerSync(userState === null);
   if (userState === undefined) return <OpeningScreen error={error} onRetry={refetch} />;
   if (userState === null) return <FirstSyncScreen />;
   return (

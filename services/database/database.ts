@@ -1,5 +1,5 @@
-import { TaskQueue } from '../task-queue';
 import { MIGRATIONS } from './migrations';
+import { ReadWriteLock } from './read-write-lock';
 
 export type SqlValue = string | number | null;
 /** Positional values for `?`, or named values whose keys include the `$`. */
@@ -51,11 +51,11 @@ async function applyMigrations(connection: SqliteConnection): Promise<void> {
 }
 
 /**
- * One user's SQLite file. Calls run one at a time, because a transaction on an expo-sqlite
- * connection also captures every other statement that runs while it is open.
+ * One user's SQLite file. A transaction runs alone, because on an expo-sqlite connection it
+ * also captures every other statement that runs while it is open.
  */
 export class Database implements SqlReader {
-  private readonly queue = new TaskQueue();
+  private readonly lock = new ReadWriteLock();
   private readonly listeners = new Set<(scope: ChangeScope) => void>();
 
   private constructor(private readonly connection: SqliteConnection) {}
@@ -67,7 +67,7 @@ export class Database implements SqlReader {
   }
 
   getAll<Row>(source: string, parameters: SqlParameters = []): Promise<Row[]> {
-    return this.queue.run(() => this.connection.getAllAsync<Row>(source, parameters));
+    return this.lock.runRead(() => this.connection.getAllAsync<Row>(source, parameters));
   }
 
   /** Runs `task` in a transaction. `task` must use its argument: a call on `this` would deadlock. */
@@ -80,7 +80,7 @@ export class Database implements SqlReader {
       getAll: (source, parameters = []) => connection.getAllAsync(source, parameters),
       run: (source, parameters = []) => connection.runAsync(source, parameters),
     };
-    await this.queue.run(() =>
+    await this.lock.runWrite(() =>
       connection.withTransactionAsync(async () => {
         await task(transaction);
       }),
@@ -95,6 +95,6 @@ export class Database implements SqlReader {
   }
 
   close(): Promise<void> {
-    return this.queue.run(() => this.connection.closeAsync());
+    return this.lock.runWrite(() => this.connection.closeAsync());
   }
 }

@@ -22,14 +22,19 @@ const RETRY_DELAY_MS = 60_000;
 export const LAST_SYNCED_AT: LocalValue<number> = { key: 'lastSyncedAt', schema: z.number() };
 
 export interface SyncActivity {
+  hasStarted: boolean;
   isSyncing: boolean;
-  /** Why the latest run failed. */
+  /** The latest failure since a full sync last started. */
   error: AppError | null;
 }
 
 /** Decides when to pull and push. Runs never overlap, and report failure through `activity`. */
 export class SyncEngine {
-  readonly activity = createStore<SyncActivity>(() => ({ isSyncing: false, error: null }));
+  readonly activity = createStore<SyncActivity>(() => ({
+    hasStarted: false,
+    isSyncing: false,
+    error: null,
+  }));
   private readonly queue = new TaskQueue();
   private pushTimer?: ReturnType<typeof setTimeout>;
   private retryTimer?: ReturnType<typeof setTimeout>;
@@ -43,6 +48,7 @@ export class SyncEngine {
 
   /** Syncs now and on each reconnect or return to the foreground, and pushes on backgrounding. */
   start(): void {
+    this.activity.setState({ hasStarted: true });
     this.unsubscribe = this.storage.deviceStatus.subscribe((status, previous) => {
       const isBackgrounded = previous.isForeground && !status.isForeground;
       const isForegrounded = !previous.isForeground && status.isForeground;
@@ -77,6 +83,7 @@ export class SyncEngine {
   syncAll(): Promise<void> {
     const { storage, clock } = this;
     return this.runTask(async () => {
+      this.activity.setState({ error: null });
       await pullCollections(storage, USER_COLLECTIONS);
       await pushPendingWrites(storage);
       await updateContent(storage);
@@ -90,7 +97,7 @@ export class SyncEngine {
   private runTask(task: () => Promise<void>): Promise<void> {
     return this.queue.run(async () => {
       if (this.isStopped) return;
-      this.activity.setState({ isSyncing: true, error: null });
+      this.activity.setState({ isSyncing: true });
       try {
         await task();
         this.activity.setState({ isSyncing: false });

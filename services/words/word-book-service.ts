@@ -40,12 +40,15 @@ export async function getWordBook(reader: SqlReader, bookId: string): Promise<Wo
 }
 
 export async function getBookProgress(reader: SqlReader, book: WordBook): Promise<BookProgress> {
-  const [counts] = await reader.getAll<{ wordCount: number; coveredCount: number }>(
-    `SELECT count(*) AS wordCount, count(*) FILTER (WHERE ${IS_COVERED}) AS coveredCount
+  const [[counts], storedList] = await Promise.all([
+    reader.getAll<{ wordCount: number; coveredCount: number }>(
+      `SELECT count(*) AS wordCount, count(*) FILTER (WHERE ${IS_COVERED}) AS coveredCount
      FROM ${BOOK_WORDS} WHERE bookId = ?`,
-    [book.id],
-  );
-  if (!counts || (await getStoredWordList(reader, book.id)) === null) {
+      [book.id],
+    ),
+    getStoredWordList(reader, book.id),
+  ]);
+  if (!counts || storedList === null) {
     return { book, isDownloaded: false, coveredCount: 0, unseenCount: book.wordCount };
   }
   const { wordCount, coveredCount } = counts;
