@@ -4,22 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/app-text';
 import { BackHeader } from '@/components/headers';
-import type { IconName } from '@/components/icon';
 import { IconBadge } from '@/components/icon-badge';
 import { Column, Row } from '@/components/layout';
 import { Screen } from '@/components/screen';
-import { colors, spacing, type Tone } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/use-date-format';
 
+import { DOCUMENT_BADGES, type LegalDocument } from './documents';
 import { HelpSection, PolicySection } from './sections';
 
-export type LegalDocument = 'help' | 'privacy' | 'terms';
-
-/** Change `updatedOn` together with a policy's text in the locales. */
-const DOCUMENTS: Record<LegalDocument, { icon: IconName; tone: Tone; updatedOn?: string }> = {
-  help: { icon: 'help-buoy', tone: 'listening' },
-  privacy: { icon: 'shield-checkmark', tone: 'reading', updatedOn: '2027-01-10' },
-  terms: { icon: 'document-text', tone: 'stats', updatedOn: '2027-01-10' },
+/** Change a date together with that policy's text in the locales. */
+const UPDATE_DATES: Partial<Record<LegalDocument, string>> = {
+  privacy: '2027-01-10',
+  terms: '2027-01-10',
 };
 
 export function LegalScreen({
@@ -28,13 +25,13 @@ export function LegalScreen({
   const { t } = useTranslation();
   const formatDate = useDateFormat();
   const { document } = route.params;
-  const { icon, tone, updatedOn } = DOCUMENTS[document];
+  const updatedOn = UPDATE_DATES[document];
   const Section = document === 'help' ? HelpSection : PolicySection;
 
   return (
     <Screen header={<BackHeader title={t(`legal.${document}.title`)} />}>
       <Row gap="lg" style={{ marginVertical: spacing.sm }}>
-        <IconBadge icon={icon} tone={tone} size={56} />
+        <IconBadge {...DOCUMENT_BADGES[document]} size={56} />
         <Column gap="xs" isFlexible>
           <AppText>{t(`legal.${document}.summary`)}</AppText>
           {updatedOn && (

@@ -10,11 +10,7 @@ import { useDownloadsSize } from '@/hooks/exercises/use-downloads';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useNow } from '@/hooks/use-now';
 
-const DOCUMENT_ROWS = [
-  { document: 'help', icon: 'help-buoy', tone: 'reading' },
-  { document: 'privacy', icon: 'shield-checkmark', tone: 'listening' },
-  { document: 'terms', icon: 'document-text', tone: 'stats' },
-] as const;
+import { DOCUMENT_BADGES, LEGAL_DOCUMENTS } from '../legal/documents';
 
 export function PlanItem(): ReactElement {
   const { t } = useTranslation();
@@ -75,10 +71,10 @@ export function AboutMenu(): ReactElement {
   const navigation = useNavigation();
   return (
     <Menu>
-      {DOCUMENT_ROWS.map(({ document, ...badge }) => (
+      {LEGAL_DOCUMENTS.map((document) => (
         <MenuItem
           key={document}
-          {...badge}
+          {...DOCUMENT_BADGES[document]}
           title={t(`legal.${document}.title`)}
           onPress={() => navigation.navigate('Legal', { document })}
         />

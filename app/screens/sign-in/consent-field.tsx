@@ -9,7 +9,7 @@ import { Row } from '@/components/layout';
 import { Touchable } from '@/components/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
 
-import type { LegalDocument } from '../legal/legal-screen';
+import type { LegalDocument } from '../legal/documents';
 
 interface ConsentFieldProps {
   hasConsent: boolean;
