@@ -61,7 +61,11 @@ export function useCodeEntry(sentCode: SentCode): CodeEntry {
     mutationFn: (wholeCode: string) => signInWithCode(dependencies, sentCode.contact, wholeCode),
     onMutate: () => resend.reset(),
     onError: (error) => {
-      if (hasReason(error, 'code-wrong') || hasReason(error, 'code-expired')) setCode('');
+      const isLocked = hasReason(error, 'contact-locked');
+      // The lock outlasts the resend countdown, and its message has the real wait.
+      if (isLocked) setResendAt(0);
+      if (isLocked || hasReason(error, 'code-wrong') || hasReason(error, 'code-expired'))
+        setCode('');
     },
   });
 

@@ -1,5 +1,5 @@
-import { fireEvent } from '@testing-library/react-native';
-import { secondsToMilliseconds } from 'date-fns';
+import { fireEvent, waitFor } from '@testing-library/react-native';
+import { minutesToMilliseconds, secondsToMilliseconds } from 'date-fns';
 
 import { getCodeReference } from '@/functions/src/auth/sign-in-records';
 import { serverDependencies } from '@/test/support/admin';
@@ -182,6 +182,16 @@ describe('the code', () => {
     await app.typeText('Code', code);
 
     expect(await app.findByText('That code has expired. Ask for a new one.')).toBeOnTheScreen();
+  });
+
+  it('has no resend countdown while the contact is locked', async () => {
+    const { app, code, codeRecord } = await openCodeScreen();
+    await codeRecord.update({ lockedUntil: Date.now() + minutesToMilliseconds(15) });
+
+    await app.typeText('Code', code);
+
+    await app.findByText(/^Too many wrong codes/);
+    await waitFor(() => expect(app.queryByText(/^Send a new code in/)).toBeNull());
   });
 
   it('locks the contact for 15 minutes at the fifth wrong attempt', async () => {
