@@ -8,7 +8,7 @@ export const SESSION_REMINDER_ID_PREFIX = 'session-';
 export const SESSION_REMINDER_LEAD_MINUTES = 10;
 export const DEFAULT_REMINDER_TIME = '20:00';
 /** iOS keeps 64 pending notifications, and the daily reminder needs one of them. */
-export const MAX_SESSION_REMINDER_COUNT = 60;
+const MAX_SESSION_REMINDER_COUNT = 60;
 /** iOS rejects a trigger that is already past when the native call runs. */
 const MIN_SCHEDULING_LEAD_MS = 5000;
 

@@ -23,8 +23,7 @@ export const PRODUCTS: Record<Product, ProductTerms> = {
 export const storeNameSchema = z.enum(['app_store', 'google_play']);
 export type StoreName = z.infer<typeof storeNameSchema>;
 
-export const orderStatusSchema = z.enum(['pending', 'paid', 'failed', 'closed']);
-export type OrderStatus = z.infer<typeof orderStatusSchema>;
+const orderStatusSchema = z.enum(['pending', 'paid', 'failed', 'closed']);
 
 /** `orders/{id}`, written only by the server. The id is a UUID, as the App Store requires. */
 export const orderSchema = z.object({

@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const SESSIONS_PER_PERIOD = 4;
 
 /** One purchased month of membership. `endAt` is exclusive. */
-export const membershipPeriodSchema = z.object({
+const membershipPeriodSchema = z.object({
   orderId: z.string(),
   startAt: z.number(),
   endAt: z.number(),

@@ -34,7 +34,7 @@ function chooseGrade(wordIndex: number, daysAgo: number): Grade {
 }
 
 /** Plays the real review schedule over the days before `now`, with fixed answers. */
-export function simulateWordHistory(wordIds: string[], now: number): UserRecords {
+function simulateWordHistory(wordIds: string[], now: number): UserRecords {
   const wordProgress: Record<string, WordProgress> = {};
   const checkIns: UserRecords['checkIns'] = {};
   const studyLogs: UserRecords['studyLogs'] = {};

@@ -12,7 +12,7 @@ import { sumStudyMinutes } from '../study-log-service';
 import { listCheckInDates } from '../words/check-in-service';
 
 export const HISTORY_DAY_COUNT = 30;
-export const FORECAST_DAY_COUNT = 7;
+const FORECAST_DAY_COUNT = 7;
 
 type StatsSource = Pick<Account, 'clock' | 'database'>;
 
