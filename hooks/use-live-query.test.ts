@@ -7,6 +7,7 @@ import { useLiveQuery } from './use-live-query';
 
 jest.mock('@/contexts/account-context', () => ({ useAccount: () => ({}) }));
 jest.mock('@/contexts/dependencies-context', () => ({ useIsOnline: () => true }));
+jest.mock('./use-server-sync', () => ({ useHasSyncStarted: () => true }));
 
 function renderLiveQuery() {
   const observers: Observer<string>[] = [];

@@ -4,7 +4,6 @@ import {
   Animated,
   FlatList,
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   StyleSheet,
   useWindowDimensions,
@@ -17,6 +16,7 @@ import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/layout';
+import { ModalWindow } from '@/components/modal-window';
 import { Notice } from '@/components/notice';
 import { TextField } from '@/components/text-field';
 import { Touchable } from '@/components/touchable';
@@ -40,7 +40,7 @@ export function ChatPanel({ chat }: { chat: Chat }): ReactElement {
   const closePanel = (): void => chat.setOpen(false);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={closePanel}>
+    <ModalWindow onRequestClose={closePanel}>
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <Pressable aria-hidden onPress={closePanel} style={styles.fill} />
         <Animated.View style={[styles.panel, safeArea, { transform: [{ translateX }] }]}>
@@ -55,7 +55,7 @@ export function ChatPanel({ chat }: { chat: Chat }): ReactElement {
           <Composer chat={chat} />
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalWindow>
   );
 }
 
