@@ -4,7 +4,7 @@ import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { Icon } from '@/components/icon';
+import { CheckboxMark } from '@/components/checkbox-mark';
 import { Row } from '@/components/layout';
 import { Touchable } from '@/components/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
@@ -27,11 +27,7 @@ export function ConsentField({ hasConsent, onChange }: ConsentFieldProps): React
         onPress={() => onChange(!hasConsent)}
         style={styles.checkbox}
       >
-        <Icon
-          name={hasConsent ? 'checkbox' : 'square-outline'}
-          size={22}
-          color={hasConsent ? colors.accent : colors.textSecondary}
-        />
+        <CheckboxMark isChecked={hasConsent} />
       </Touchable>
       <Trans
         t={t}
