@@ -1,6 +1,7 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import {
@@ -26,6 +27,9 @@ const POLL_INTERVAL_MS = 500;
 /** Without a limit, the emulator starts one worker process for each concurrent call. */
 const MAX_PARALLEL_CALL_COUNT = 4;
 
+/** Every call logs such a line, which would push the sign-in codes off the screen. */
+const DEBUG_LOG_MARKER = '"severity":"DEBUG"';
+
 export async function spawnEmulators(host: string): Promise<ChildProcess> {
   const emulators = {
     ...devConfig.emulators,
@@ -34,7 +38,7 @@ export async function spawnEmulators(host: string): Promise<ChildProcess> {
     functions: { host, port: FUNCTIONS_PORT },
   };
   await writeFile(GENERATED_CONFIG_PATH, JSON.stringify({ ...devConfig, emulators }));
-  return spawn(
+  const cli = spawn(
     'firebase',
     [
       'emulators:start',
@@ -45,7 +49,7 @@ export async function spawnEmulators(host: string): Promise<ChildProcess> {
     ],
     {
       cwd: REPOSITORY_DIRECTORY,
-      stdio: ['ignore', 'inherit', 'inherit'],
+      stdio: ['ignore', 'pipe', 'inherit'],
       env: {
         ...process.env,
         METADATA_SERVER_DETECTION: EMULATOR_ENVIRONMENT.METADATA_SERVER_DETECTION,
@@ -55,6 +59,10 @@ export async function spawnEmulators(host: string): Promise<ChildProcess> {
       },
     },
   );
+  createInterface(cli.stdout).on('line', (line) => {
+    if (!line.includes(DEBUG_LOG_MARKER)) console.log(line);
+  });
+  return cli;
 }
 
 /** The functions load last. A loaded callable refuses an empty request with status 400. */
