@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const SHARED_OPTIONS = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
@@ -19,6 +21,8 @@ function createAppProject(platform, directories) {
 }
 
 module.exports = {
+  // Tests mostly wait for the emulators, so two cores also gain from a second worker.
+  maxWorkers: Math.min(3, availableParallelism()),
   testTimeout: 90_000,
   projects: [
     {
