@@ -41,7 +41,8 @@ function AccountGate({ uid }: { uid: string }): ReactElement {
 function UserStateGate(): ReactElement {
   usePurchaseRecovery();
   const { data: userState, error, refetch } = useUserStateQuery();
-  useServerSync(userState === null);
+  // The first sync, and a tutor's schedule, have nothing to show without the server.
+  useServerSync(userState === null || userState?.profile.role === 'tutor');
   if (userState === undefined) return <OpeningScreen error={error} onRetry={refetch} />;
   if (userState === null) return <FirstSyncScreen />;
   return (

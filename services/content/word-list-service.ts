@@ -8,6 +8,7 @@ import type { SqlReader } from '../database/database';
 import { getLocalValue, type LocalValue, setLocalValue } from '../database/local-values';
 import { getRecord } from '../database/records';
 import type { UserStorage } from '../user-storage';
+import { matchRecord } from '../words/word-cards';
 import { fetchContentDetail, listStoredCatalog } from './content-service';
 
 const storedWordListSchema = z.object({ publishedAt: z.number(), unitTitles: z.array(z.string()) });
@@ -29,9 +30,12 @@ async function downloadWordList(storage: UserStorage, book: WordBook): Promise<S
 
   await storage.database.write('content', async (transaction) => {
     await transaction.run('DELETE FROM bookWords WHERE bookId = ?', [book.id]);
+    // An id without an entry is newer than this phone's catalog; the next sync replaces the list.
     await transaction.run(
-      `INSERT INTO bookWords (bookId, position, unitIndex, wordId)
-       SELECT ?, key, value ->> 0, value ->> 1 FROM json_each(?)`,
+      `INSERT INTO bookWords (bookId, position, unitIndex, wordId, isCovered)
+       SELECT ?, key, value ->> 0, words.id,
+         ${matchRecord('wordProgress', 'words.id')} OR ${matchRecord('knownWords', 'words.id')}
+       FROM json_each(?) JOIN words ON words.id = value ->> 1`,
       [book.id, JSON.stringify(rows)],
     );
     await setLocalValue(transaction, getWordListValue(book.id), wordList);

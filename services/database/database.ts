@@ -40,6 +40,10 @@ export async function getNumber(
   return Object.values(row ?? {})[0] ?? 0;
 }
 
+/** Large pages and a 16 MB cache keep the indexes of a long history in memory after few reads. */
+const CONNECTION_SETTINGS =
+  'PRAGMA page_size = 16384; PRAGMA cache_size = -16000; PRAGMA journal_mode = WAL';
+
 async function applyMigrations(connection: SqliteConnection): Promise<void> {
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   for (const [index, migration] of MIGRATIONS.entries()) {
@@ -61,7 +65,7 @@ export class Database implements SqlReader {
   private constructor(private readonly connection: SqliteConnection) {}
 
   static async open(connection: SqliteConnection): Promise<Database> {
-    await connection.execAsync('PRAGMA journal_mode = WAL');
+    await connection.execAsync(CONNECTION_SETTINGS);
     await applyMigrations(connection);
     return new Database(connection);
   }

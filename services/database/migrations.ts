@@ -15,8 +15,19 @@ function createRecordTable(name: string, queryColumns: Record<string, string> = 
       syncState TEXT NOT NULL,
       serverUpdatedAt INTEGER
       ${generatedColumns.join('')}
-    ) WITHOUT ROWID;
+    );
     CREATE INDEX ${name}Unsynced ON ${name} (syncState) WHERE syncState != 'synced';`;
+}
+
+/** Keeps `bookWords.isCovered` true exactly while the word is learned or already known. */
+function createCoverageTrigger(table: string, event: string): string {
+  return `
+    CREATE TRIGGER ${table}Coverage${event} AFTER ${event} ON ${table} BEGIN
+      UPDATE bookWords SET isCovered =
+        EXISTS (SELECT 1 FROM wordProgress WHERE id = NEW.id AND isDeleted = 0)
+        OR EXISTS (SELECT 1 FROM knownWords WHERE id = NEW.id AND isDeleted = 0)
+      WHERE wordId = NEW.id;
+    END;`;
 }
 
 const INITIAL_SCHEMA = `
@@ -29,15 +40,19 @@ const INITIAL_SCHEMA = `
     firstAnsweredOn: 'TEXT',
     lastReviewedOn: 'TEXT',
   })}
-  CREATE INDEX wordProgressByDueTime ON wordProgress (nextReviewAt) WHERE isDeleted = 0;
+  CREATE INDEX wordProgressByDueTime ON wordProgress (nextReviewAt, id) WHERE isDeleted = 0;
+  CREATE INDEX wordProgressIds ON wordProgress (id) WHERE isDeleted = 0;
   CREATE INDEX wordProgressByFirstAnswer ON wordProgress (firstAnsweredOn) WHERE isDeleted = 0;
   CREATE INDEX wordProgressByLastReview ON wordProgress (lastReviewedOn) WHERE isDeleted = 0;
   CREATE INDEX wordProgressByStage ON wordProgress (status, stage) WHERE isDeleted = 0;
   CREATE INDEX wordProgressByLapses ON wordProgress (lapses) WHERE isDeleted = 0;
   ${createRecordTable('starredWords', { starredAt: 'INTEGER' })}
+  CREATE INDEX starredWordsIds ON starredWords (id) WHERE isDeleted = 0;
   CREATE INDEX starredWordsByTime ON starredWords (starredAt) WHERE isDeleted = 0;
   ${createRecordTable('knownWords')}
+  CREATE INDEX knownWordsIds ON knownWords (id) WHERE isDeleted = 0;
   ${createRecordTable('checkIns')}
+  CREATE INDEX checkInsIds ON checkIns (id) WHERE isDeleted = 0;
   ${createRecordTable('attempts', {
     exerciseId: 'TEXT',
     kind: 'TEXT',
@@ -80,8 +95,14 @@ const INITIAL_SCHEMA = `
     position INTEGER NOT NULL,
     unitIndex INTEGER NOT NULL,
     wordId TEXT NOT NULL,
+    isCovered INTEGER NOT NULL,
     PRIMARY KEY (bookId, position)
-  ) WITHOUT ROWID`;
+  ) WITHOUT ROWID;
+  CREATE INDEX bookWordsByWord ON bookWords (wordId);
+  ${createCoverageTrigger('wordProgress', 'Insert')}
+  ${createCoverageTrigger('wordProgress', 'Update')}
+  ${createCoverageTrigger('knownWords', 'Insert')}
+  ${createCoverageTrigger('knownWords', 'Update')}`;
 
 /** Entry N takes a database from `user_version` N to N + 1. Never edit a released entry. */
 export const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];

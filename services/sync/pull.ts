@@ -19,7 +19,7 @@ import { requestServer } from '../firebase/requests';
 import type { UserStorage } from '../user-storage';
 import { mergeRemoteVersions } from './local-versions';
 
-const PAGE_SIZE = 1000;
+const PAGE_SIZE = 500;
 
 /** A batch shares one `syncedAt`, so the cursor needs the document id as well. */
 const cursorSchema = z.object({ seconds: z.number(), nanoseconds: z.number(), id: z.string() });

@@ -7,13 +7,7 @@ import { loadWordList } from '../content/word-list-service';
 import { getNumber, type SqlReader } from '../database/database';
 import { getWallet } from '../profile-service';
 import { getStudyPlan } from '../study-plan-service';
-import {
-  BOOK_WORDS,
-  type BookProgress,
-  getBookProgress,
-  getWordBook,
-  IS_COVERED,
-} from './word-book-service';
+import { BOOK_WORDS, type BookProgress, getBookProgress, getWordBook } from './word-book-service';
 import { selectWordCards, type WordCard } from './word-cards';
 
 /** The most cards loaded at once, so that the work does not grow with the backlog. */
@@ -46,7 +40,7 @@ export function countWordsLearnedOn(reader: SqlReader, date: string): Promise<nu
 }
 
 /** Counts the reviews that fall due later than `after` and no later than `until`. */
-export function countDueReviews(reader: SqlReader, after: number, until: number): Promise<number> {
+function countDueReviews(reader: SqlReader, after: number, until: number): Promise<number> {
   return getNumber(reader, `SELECT count(*) FROM ${DUE_WORDS}`, { $after: after, $until: until });
 }
 
@@ -60,7 +54,7 @@ function listDueCards(reader: SqlReader, after: number, until: number): Promise<
 function listNewCards(reader: SqlReader, bookId: string, limit: number): Promise<WordCard[]> {
   return selectWordCards(
     reader,
-    `${BOOK_WORDS} WHERE bookId = ? AND NOT ${IS_COVERED} ORDER BY position LIMIT ?`,
+    `${BOOK_WORDS} WHERE bookId = ? AND NOT isCovered ORDER BY position LIMIT ?`,
     [bookId, limit],
   );
 }

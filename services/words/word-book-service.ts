@@ -5,7 +5,7 @@ import type { Account } from '../account';
 import { listStoredCatalog } from '../content/content-service';
 import { getStoredWordList, loadWordList } from '../content/word-list-service';
 import type { SqlReader } from '../database/database';
-import { matchRecord, selectWordCards, type WordCard } from './word-cards';
+import { selectWordCards, type WordCard } from './word-cards';
 
 export interface BookProgress {
   book: WordBook;
@@ -23,7 +23,6 @@ export interface BookUnit {
 }
 
 export const BOOK_WORDS = 'bookWords JOIN words ON words.id = bookWords.wordId';
-export const IS_COVERED = `(${matchRecord('wordProgress', 'wordId')} OR ${matchRecord('knownWords', 'wordId')})`;
 
 export async function listWordBooks(reader: SqlReader): Promise<WordBook[]> {
   const books = await listStoredCatalog(reader, 'wordBooks');
@@ -42,8 +41,8 @@ export async function getWordBook(reader: SqlReader, bookId: string): Promise<Wo
 export async function getBookProgress(reader: SqlReader, book: WordBook): Promise<BookProgress> {
   const [[counts], storedList] = await Promise.all([
     reader.getAll<{ wordCount: number; coveredCount: number }>(
-      `SELECT count(*) AS wordCount, count(*) FILTER (WHERE ${IS_COVERED}) AS coveredCount
-     FROM ${BOOK_WORDS} WHERE bookId = ?`,
+      `SELECT count(*) AS wordCount, total(isCovered) AS coveredCount
+     FROM bookWords WHERE bookId = ?`,
       [book.id],
     ),
     getStoredWordList(reader, book.id),
@@ -64,8 +63,8 @@ export async function listBookProgress({ database }: Account): Promise<BookProgr
 export async function loadBookUnits(account: Account, book: WordBook): Promise<BookUnit[]> {
   const { unitTitles } = await loadWordList(account, book);
   const rows = await account.database.getAll<Omit<BookUnit, 'title'>>(
-    `SELECT unitIndex AS "index", count(*) AS wordCount, count(*) FILTER (WHERE ${IS_COVERED}) AS coveredCount
-     FROM ${BOOK_WORDS} WHERE bookId = ? GROUP BY unitIndex ORDER BY unitIndex`,
+    `SELECT unitIndex AS "index", count(*) AS wordCount, total(isCovered) AS coveredCount
+     FROM bookWords WHERE bookId = ? GROUP BY unitIndex ORDER BY unitIndex`,
     [book.id],
   );
   return rows.map((row) => ({ ...row, title: unitTitles[row.index] ?? '' }));

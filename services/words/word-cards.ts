@@ -20,12 +20,15 @@ interface WordCardRow {
   isKnown: number;
 }
 
-/** Returns the SQL condition that the word with id `idColumn` has a live row in `table`. */
+/**
+ * Returns the SQL condition that the word with id `idColumn` has a live row in `table`.
+ * The planner would choose the primary key, which has to read each row to check `isDeleted`.
+ */
 export function matchRecord(
   table: 'wordProgress' | 'knownWords' | 'starredWords',
   idColumn: string,
 ): string {
-  return `EXISTS (SELECT 1 FROM ${table} AS record WHERE record.id = ${idColumn} AND record.isDeleted = 0)`;
+  return `EXISTS (SELECT 1 FROM ${table} AS record INDEXED BY ${table}Ids WHERE record.id = ${idColumn} AND record.isDeleted = 0)`;
 }
 
 /** Loads entries. `fromClause` is the SQL after `FROM`, and must include the `words` table. */
