@@ -55,13 +55,15 @@ export async function startBackend({ host }: { host: string }): Promise<Backend>
   const cleanups: (() => Promise<void>)[] = [];
   let stopping: Promise<unknown> | undefined;
 
-  async function stop(): Promise<void> {
+  async function stopBackend(): Promise<void> {
     stopping ??= Promise.all(cleanups.map((cleanup) => cleanup()));
     await stopping;
   }
 
   for (const signal of STOP_SIGNALS) {
-    process.on(signal, () => stop().finally(() => process.exit(128 + constants.signals[signal])));
+    process.on(signal, () =>
+      stopBackend().finally(() => process.exit(128 + constants.signals[signal])),
+    );
   }
 
   try {
@@ -82,8 +84,8 @@ export async function startBackend({ host }: { host: string }): Promise<Backend>
 
     await publishContent();
   } catch (error) {
-    await stop();
+    await stopBackend();
     throw error;
   }
-  return { stop };
+  return { stop: stopBackend };
 }

@@ -91,7 +91,8 @@ export function usePaymentProgress(
     if (result === 'success') confirmPurchases();
   }, [result, confirmPurchases]);
 
-  const retry = (): void => confirmPurchases();
-  if (result === 'success') return { progress: getProgress(confirmation, orderId), retry };
-  return { progress: result === 'failed' ? 'failed' : 'pending', retry };
+  const retryConfirmation = (): void => confirmPurchases();
+  if (result === 'success')
+    return { progress: getProgress(confirmation, orderId), retry: retryConfirmation };
+  return { progress: result === 'failed' ? 'failed' : 'pending', retry: retryConfirmation };
 }

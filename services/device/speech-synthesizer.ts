@@ -74,15 +74,15 @@ export function createSpeechSynthesizer(): SpeechSynthesizer {
   let englishVoices: Speech.Voice[] = [];
   let controller = new AbortController();
 
-  const stop = (): void => {
+  const stopSpeech = (): void => {
     controller.abort();
     void Speech.stop();
   };
 
   return {
-    stop,
+    stop: stopSpeech,
     async speak(text, { accent, rate = 1 }) {
-      stop();
+      stopSpeech();
       controller = new AbortController();
       const { signal } = controller;
       // An empty list is not cached, so a voice installed later works without a restart.

@@ -79,7 +79,7 @@ export class ScenarioPractice {
   async playRecording(): Promise<void> {
     const { recorder } = this.store.getState();
     if (recorder.phase !== 'recorded') return;
-    const play = (): Promise<void> => this.account.clipPlayer.play(recorder.uri);
+    const playClip = (): Promise<void> => this.account.clipPlayer.play(recorder.uri);
     await this.playSequence([{ source: 'recording', play }]);
   }
 

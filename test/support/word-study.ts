@@ -1,4 +1,16 @@
-import type { RunningApp } from './app';
+import { launchAsLearner, type RunningApp } from './app';
+import { TestDevice } from './device';
+import { createProgress, createWordId } from './learners';
+
+export const LIBRARY_DUE = {
+  records: { wordProgress: { [createWordId('library')]: createProgress({ stage: 4 }) } },
+};
+
+export async function startRound(options = {}, device = new TestDevice()) {
+  const app = await launchAsLearner(options, device);
+  await app.pressButton('Start studying');
+  return app;
+}
 
 export async function findCard(app: RunningApp, headword: string) {
   return app.findByRole('heading', { name: headword });

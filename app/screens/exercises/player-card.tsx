@@ -39,11 +39,11 @@ export function PlayerCard({
   const { t } = useTranslation();
   const { player, status } = audio;
   const isDisabled = status !== 'ready';
-  const replay = (): void => {
+  const replayTrack = (): void => {
     player.seekTo(0);
     player.play();
   };
-  const rewind = (): void =>
+  const rewindTrack = (): void =>
     player.seekTo(Math.max(0, player.state.getState().positionSec - REWIND_SEC));
 
   return (
@@ -55,14 +55,14 @@ export function PlayerCard({
           icon="refresh"
           label={t('exercises.replay')}
           isDisabled={isDisabled}
-          onPress={replay}
+          onPress={replayTrack}
         />
         <PlayButton player={player} isDisabled={isDisabled} />
         <IconButton
           icon="play-back"
           label={t('exercises.rewind', { seconds: REWIND_SEC })}
           isDisabled={isDisabled}
-          onPress={rewind}
+          onPress={rewindTrack}
         />
         <PillButton
           text={t('exercises.transcript')}
