@@ -80,7 +80,7 @@ export class ScenarioPractice {
     const { recorder } = this.store.getState();
     if (recorder.phase !== 'recorded') return;
     const playClip = (): Promise<void> => this.account.clipPlayer.play(recorder.uri);
-    await this.playSequence([{ source: 'recording', play }]);
+    await this.playSequence([{ source: 'recording', play: playClip }]);
   }
 
   stopPlayback(): void {
