@@ -1,11 +1,11 @@
 import { runTool } from '@/dev/run-tool';
 import { runWithStack } from '@/dev/run-with-stack';
 
-const FIXTURE_DIRECTORIES = ['test/fixtures/second-book', 'test/fixtures/past-papers'];
+import { publishFixture } from './support/fixtures';
 
 runWithStack(async () => {
-  for (const directory of FIXTURE_DIRECTORIES)
-    await runTool('tsx', ['scripts/publish-content.ts', directory]);
+  await publishFixture('second-book');
+  await publishFixture('past-papers');
 
   // Arguments select Jest tests, as in `npm test -- sync`; the browser tests are then skipped.
   const jestArguments = process.argv.slice(2);
