@@ -29,8 +29,13 @@ export function useDailyStatus(): UseQueryResult<DailyStatus> {
   );
 }
 
+export function useCheckInStatus(): UseQueryResult<CheckInStatus> {
+  return useLocalQuery(['checkInStatus'], getCheckInStatus);
+}
+
 export type DaySummary = CheckInStatus & DayTotals;
 
+/** Only for after the check-in: an earlier use would cache the previous streak for it to show. */
 export function useDaySummary(): UseQueryResult<DaySummary> {
   return useLocalQuery(['daySummary'], async (account) => {
     const status = await getCheckInStatus(account);

@@ -6,7 +6,7 @@ import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { QueryView } from '@/components/query-view';
 import { useAction } from '@/hooks/use-action';
-import { useDaySummary } from '@/hooks/words/use-daily-status';
+import { useCheckInStatus } from '@/hooks/words/use-daily-status';
 import type { StudyRound } from '@/services/words/study-round';
 
 export function DailyRoundEnd({ round }: { round: StudyRound }): ReactElement {
@@ -17,7 +17,7 @@ export function DailyRoundEnd({ round }: { round: StudyRound }): ReactElement {
   });
 
   return (
-    <QueryView query={useDaySummary()} skeletonHeights={[420]}>
+    <QueryView query={useCheckInStatus()} skeletonHeights={[420]}>
       {({ isCheckedIn }) => (
         <EmptyState
           icon="checkmark-done"
