@@ -4,6 +4,12 @@ import { registerRootComponent } from 'expo';
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('expo-speech', () => ({}));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
+  dismissAllNotificationsAsync: jest.fn(async () => {}),
+}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'zh' }] }));
 jest.mock('@react-native-community/netinfo', () =>
