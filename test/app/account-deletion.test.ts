@@ -20,6 +20,8 @@ async function confirmDeletion(app: SignedInApp) {
 
 async function launchWithDeletionSpy() {
   const app = await launchAsLearner();
+  // Home's first requests must finish before a write, or the emulator can corrupt their stream.
+  await app.findByText(/Listening · /);
   jest.spyOn(app.device.dependencies.audioFiles, 'deleteAll');
   return app;
 }
