@@ -15,7 +15,7 @@ async function openStore(phone: Phone) {
   await phone.expectText('Oriole Plus');
 }
 
-async function pay(phone: Phone, outcomeLabel: string) {
+async function choosePaymentOutcome(phone: Phone, outcomeLabel: string) {
   await phone.pressButton(phone.t('store.pay', { price: '¥' }));
   await phone.pressButton(outcomeLabel);
 }
@@ -41,7 +41,7 @@ test('purchase', async ({ phone }) => {
   await openStore(phone);
   await phone.captureScreen('store', 'default');
 
-  await pay(phone, 'Decline the card');
+  await choosePaymentOutcome(phone, 'Decline the card');
   await phone.expectText(t('store.states.failed.title'));
   await phone.captureScreen('order', 'failed');
   await phone.pressButton(t('store.backToStore'));
@@ -49,7 +49,7 @@ test('purchase', async ({ phone }) => {
   const heldRoute = new Promise<Route>((resolve) => {
     void page.route('**/confirmPayment', resolve, { times: 1 });
   });
-  await pay(phone, 'Approve the payment');
+  await choosePaymentOutcome(phone, 'Approve the payment');
   await phone.expectText(t('store.states.confirming.title'));
   await phone.captureScreen('order', 'confirming');
   await (await heldRoute).continue();
@@ -59,12 +59,12 @@ test('purchase', async ({ phone }) => {
   await phone.pressRadio(t('store.products.credits_5'));
   await phone.captureScreen('store', 'member');
 
-  await pay(phone, 'Approve during a store outage');
+  await choosePaymentOutcome(phone, 'Approve during a store outage');
   await phone.expectText(t('store.states.unconfirmed.title'));
   await phone.captureScreen('order', 'unconfirmed');
   await phone.pressButton(t('common.back'));
 
-  await pay(phone, 'Ask a parent');
+  await choosePaymentOutcome(phone, 'Ask a parent');
   await phone.expectText(t('store.states.pending.hint', { minutes: 15 }));
   await phone.captureScreen('order', 'pending');
   await phone.pressButton(t('common.back'));
