@@ -19,12 +19,12 @@ const DICTIONARY_LINE_PATTERN = /^(\d+\. [^[\n]+)\[[^[\]\n]*\] [a-z]+\.(?!.*(?:\
 
 /** The parts of a list that contain Latin letters but are not entries, in order of removal. */
 const ANNOTATION_PATTERNS = [
-  // Headings: `Unit 3`.
-  /^ *(?:unit|lesson|module|chapter|page) *\d+/gim,
+  // Headings: `Unit 3`, `Starter Unit One`, `Module 2 Unit 1`.
+  /^(?: *(?:starter )?(?:unit|lesson|module|chapter|page)s? *(?:\d+|(?:one|two|three|four|five|six|seven|eight|nine|ten)\b))+/gim,
   // Transcriptions and notes in brackets: `[pen]`, `(went, gone)`.
   /\[[^[\]\n]*\]|\([^()\n]*\)|【[^【】\n]*】/g,
   // Parts of speech and object placeholders: `adj.`, `sb.`.
-  /(?<![\w'’-])(?:n|v|vt|vi|adj|adv|prep|pron|conj|num|interj|aux|phr|abbr|pl|sb|sth)(?:\.|(?![\w'’\u00c0-\u03ff-]))/gi,
+  /(?<![\w'’-])(?:n|v|modal v|vt|vi|adj|adv|prep|pron|conj|num|interj|aux|phr|abbr|pl|sb|sth)(?:\.|(?![\w'’\u00c0-\u03ff-]))/gi,
   // Parts of speech that are also words, after a headword: `the art. 这个`.
   /(?<=[a-z/|] )(?:art|ad|int|det)\.(?= *[\u4e00-\u9fff])/g,
   // Transcriptions between slashes. The slashes of `cat/dog/pig` are separators instead.
@@ -34,7 +34,8 @@ const ANNOTATION_PATTERNS = [
 ];
 const TRANSCRIPTION_CANDIDATE_PATTERN = /[A-Za-z':æðŋθ\u0250-\u02ff]+/g;
 const IPA_PATTERN = /[æðŋθ\u0250-\u02ff]/;
-const ZERO_WIDTH_PATTERN = /[\u200b-\u200d\ufeff]/g;
+/** Soft hyphens, zero-width characters and direction marks, which copied documents contain. */
+const INVISIBLE_PATTERN = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
 /** A lone letter other than `a` and `I` belongs to a meaning (`T恤`) or a page number (`P12`). */
 const LONE_LETTER_PATTERN = /^[^aI]$/;
 
@@ -51,11 +52,21 @@ interface WordGroup {
   isTerminated: boolean;
 }
 
+function normalizeCharacters(text: string): string {
+  return (
+    text
+      // A Chinese keyboard types `‘` first. NFKC would turn `´` into a space and an accent.
+      .replace(/[‘`´]/g, "'")
+      .normalize('NFKC')
+      .replace(INVISIBLE_PATTERN, '')
+      .replace(/\u2010/g, '-')
+      // The other patterns stop only at `\n`, and take quadratic time if lines end differently.
+      .replace(/[\r\u2028\u2029]/g, '\n')
+  );
+}
+
 function removeAnnotations(text: string): string {
-  const normalizedText = text
-    .normalize('NFKC')
-    .replace(ZERO_WIDTH_PATTERN, '')
-    .replace(DICTIONARY_LINE_PATTERN, '$1');
+  const normalizedText = normalizeCharacters(text).replace(DICTIONARY_LINE_PATTERN, '$1');
   return ANNOTATION_PATTERNS.reduce(
     (remainder, pattern) => remainder.replace(pattern, '|'),
     normalizedText,
