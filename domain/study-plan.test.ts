@@ -2,6 +2,7 @@ import {
   calculateFinishDate,
   changeDailyQuota,
   createStudyPlan,
+  formatPlanProgress,
   getDailyQuota,
 } from './study-plan';
 
@@ -25,4 +26,11 @@ it('cancels a pending change when the current quota is chosen again', () => {
 
 it('counts the start date as the first day toward the finish date', () => {
   expect(calculateFinishDate(583, 20, '2027-01-10')).toBe('2027-02-08');
+});
+
+it.each([
+  [174, 600, '29%'],
+  [599, 600, '99%'],
+])('formats %i of %i words as %s', (coveredCount, wordCount, expectedText) => {
+  expect(formatPlanProgress(coveredCount, wordCount)).toBe(expectedText);
 });

@@ -61,6 +61,11 @@ export function changeDailyQuota(plan: StudyPlan, dailyNew: number, today: strin
   };
 }
 
+/** Rounds down, so that only a finished book shows 100%. */
+export function formatPlanProgress(coveredCount: number, wordCount: number): string {
+  return `${Math.floor((coveredCount * 100) / wordCount)}%`;
+}
+
 export function countStudyDays(wordCount: number, dailyNew: number): number {
   return Math.ceil(wordCount / dailyNew);
 }

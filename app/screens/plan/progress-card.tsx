@@ -10,6 +10,7 @@ import { ProgressBar } from '@/components/progress-bar';
 import { colors } from '@/constants/theme';
 import { countDaysBetween } from '@/domain/local-date';
 import { forecastFinishDate, type PlanPace } from '@/domain/plan-forecast';
+import { formatPlanProgress } from '@/domain/study-plan';
 import { useDateFormat } from '@/hooks/use-date-format';
 import type { DailyStatus } from '@/hooks/words/use-daily-status';
 
@@ -48,7 +49,7 @@ export function ProgressCard({
       </Row>
       <Row gap="xs">
         <Figure
-          value={`${Math.floor((coveredCount / book.wordCount) * 100)}%`}
+          value={formatPlanProgress(coveredCount, book.wordCount)}
           label={t('plan.progress')}
         />
         <Figure value={unseenCount} label={t('plan.wordsLeft')} color={colors.warning} />

@@ -10,6 +10,7 @@ import { Notice } from '@/components/notice';
 import { ProgressBar } from '@/components/progress-bar';
 import { colors } from '@/constants/theme';
 import { getDailyStep } from '@/domain/daily-step';
+import { formatPlanProgress } from '@/domain/study-plan';
 import type { DailyStatus } from '@/hooks/words/use-daily-status';
 
 /** Today's counts and the one main action. */
@@ -25,7 +26,7 @@ export function TodayCard({ status }: { status: DailyStatus }): ReactElement {
         <Figure value={status.newWordsLeft} label={t('words.newLeft')} color={colors.warning} />
         <Figure value={status.dueReviewCount} label={t('words.reviewsDue')} color={colors.accent} />
         <Figure
-          value={`${Math.floor((coveredCount / book.wordCount) * 100)}%`}
+          value={formatPlanProgress(coveredCount, book.wordCount)}
           label={t('words.planProgress')}
         />
       </Row>
