@@ -10,6 +10,7 @@ import { listWordBooks } from '@/services/words/word-book-service';
 import { useAction } from './use-action';
 import { useContentQuery } from './use-local-query';
 import { usePremiumLock } from './use-premium-lock';
+import { useTapGuard } from './use-tap-guard';
 
 export const ONBOARDING_STEPS = ['profile', 'goal', 'book', 'quota'] as const;
 export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
@@ -46,6 +47,7 @@ export function useOnboarding(): Onboarding {
     listWordBooks(database),
   );
   const completion = useAction(completeOnboarding);
+  const acceptTap = useTapGuard();
   const [stepIndex, setStepIndex] = useState(0);
   const [answers, setAnswers] = useState<Answers>({
     name: profile.displayName,
@@ -83,6 +85,7 @@ export function useOnboarding(): Onboarding {
     isSaving: completion.isPending || completion.isSuccess,
     goBack: () => setStepIndex(stepIndex - 1),
     goForward() {
+      if (!acceptTap()) return;
       if (step !== 'quota') return setStepIndex(stepIndex + 1);
       if (!name.success || !selectedBook) return;
       completion.mutate({

@@ -27,7 +27,7 @@ export function useBookActivation(): Action<WordBook> {
   const { t } = useTranslation();
   const { showToast } = useOverlays();
   return useAction(async (account, book) => {
-    await activateWordBook(account, book);
-    showToast({ text: t('words.bookActivated', { title: book.title }) });
+    const isActivated = await activateWordBook(account, book);
+    if (isActivated) showToast({ text: t('words.bookActivated', { title: book.title }) });
   });
 }

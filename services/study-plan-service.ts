@@ -41,8 +41,16 @@ export function updateStudyPlan(
   );
 }
 
-/** Downloads the book first, so that the active book always works offline. */
-export async function activateWordBook(account: Account, book: WordBook): Promise<void> {
+const lastChosenBookIds = new WeakMap<Account, string>();
+
+/**
+ * Downloads the book first, so that the active book always works offline. Returns false, without
+ * changing the plan, when another book was chosen during the download.
+ */
+export async function activateWordBook(account: Account, book: WordBook): Promise<boolean> {
+  lastChosenBookIds.set(account, book.id);
   await loadWordList(account, book);
+  if (lastChosenBookIds.get(account) !== book.id) return false;
   await updateStudyPlan(account, (plan) => ({ ...plan, wordBookId: book.id }));
+  return true;
 }

@@ -2,14 +2,13 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 
-import { useDependencies } from '@/contexts/dependencies-context';
 import type { DrillKind, DrillQuestion, DrillSource } from '@/domain/drill';
 import { compareSpelling } from '@/domain/spelling';
 import { createDrillQuestions, listDrillCards } from '@/services/words/drill-service';
-import { createTapGuard } from '@/services/words/tap-guard';
 import type { WordCard } from '@/services/words/word-cards';
 
 import { useContentQuery, useLocalQuery } from '../use-local-query';
+import { useTapGuard } from '../use-tap-guard';
 
 export function useDrillCards(source: DrillSource): UseQueryResult<WordCard[]> {
   return useLocalQuery(['drillCards', source], (account) => listDrillCards(account, source), {
@@ -52,12 +51,11 @@ export interface Drill {
 
 /** Keeps `initialQuestions`, so that a content update cannot reorder a running drill. */
 export function useDrill(kind: DrillKind, initialQuestions: DrillQuestion[]): Drill {
-  const { clock } = useDependencies();
   const [questions] = useState(initialQuestions);
   const [questionIndex, setQuestionIndex] = useState(0);
   const [answers, setAnswers] = useState<DrillAnswer[]>([]);
-  // Check, Next and Done share a position, so a double tap would skip a correction or the result.
-  const [acceptTap] = useState(() => createTapGuard(clock));
+  // The footer's buttons replace each other, so a double tap would skip a correction or the result.
+  const acceptTap = useTapGuard();
   const question = questions[questionIndex];
   const answer = answers[questionIndex];
 

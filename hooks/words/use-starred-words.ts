@@ -6,13 +6,14 @@ import {
   countStarredWords,
   listStarredCards,
   listStarredWordIds,
+  restoreStar,
   shareStarredWords,
   starWords,
   unstarWord,
 } from '@/services/words/starred-word-service';
 import type { WordCard } from '@/services/words/word-cards';
 
-import { type Action, useAction } from '../use-action';
+import { type Action, useAction, useErrorToast } from '../use-action';
 import { useLocalQuery } from '../use-local-query';
 import { usePageLimit } from './use-page-limit';
 
@@ -51,14 +52,17 @@ export function useStarredWords(searchText: string): StarredWords {
 export function useStarToggle(sentence?: string): Action<WordCard> {
   const { t } = useTranslation();
   const { showToast } = useOverlays();
-  const restoration = useAction((account, { word }: WordCard) => starWords(account, [word.id]));
+  const showErrorToast = useErrorToast();
 
-  return useAction(async (account, card) => {
-    if (!card.star) return starWords(account, [card.word.id], sentence);
-    await unstarWord(account, card.word.id);
+  return useAction(async (account, { word, star }) => {
+    if (!star) return starWords(account, [word.id], sentence);
+    await unstarWord(account, word.id);
     showToast({
-      text: t('words.starRemoved', { headword: card.word.headword }),
-      action: { label: t('common.undo'), onPress: () => restoration.mutate(card) },
+      text: t('words.starRemoved', { headword: word.headword }),
+      action: {
+        label: t('common.undo'),
+        onPress: () => void restoreStar(account, word.id, star).catch(showErrorToast),
+      },
     });
   });
 }

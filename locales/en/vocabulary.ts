@@ -12,7 +12,7 @@ export const vocabulary = {
     hint: 'The words you chose to skip',
     explanation: "These words are skipped in every book and don't use your daily new words.",
     tag: 'Known',
-    mark: 'I know this already',
+    mark: 'Mark known',
     unmark: 'Study this word again',
     restore: 'Study {{headword}} again',
     markUnit: 'I know all of these',
@@ -22,7 +22,7 @@ export const vocabulary = {
     unmarked: '{{count}} words are back in your plan',
     unmarked_one: 'This word is back in your plan',
     emptyTitle: 'No known words yet',
-    emptyHint: 'Tap "I know this already" on a word or a unit to skip it.',
+    emptyHint: 'Tap "Mark known" on a word that you don\'t need to study.',
   },
   add: {
     title: 'Add words',

@@ -1,6 +1,6 @@
 import { formatWordList, MAX_LIST_ENTRY_COUNT } from '@/domain/pasted-list';
 import { normalizeSearchText } from '@/domain/text';
-import { MAX_SENTENCE_LENGTH } from '@/domain/user-collections';
+import { MAX_SENTENCE_LENGTH, type UserRecord } from '@/domain/user-collections';
 
 import type { Account } from '../account';
 import { getNumber, type SqlReader } from '../database/database';
@@ -49,6 +49,15 @@ export function starWords(
 
 export function unstarWord(account: Account, wordId: string): Promise<void> {
   return account.editRecords((editor) => editor.remove('starredWords', [wordId]));
+}
+
+/** Undoes `unstarWord`. The word keeps its position in the list. */
+export function restoreStar(
+  account: Account,
+  wordId: string,
+  star: UserRecord<'starredWords'>,
+): Promise<void> {
+  return account.editRecords((editor) => editor.put('starredWords', wordId, star));
 }
 
 /** Returns the newest `limit` starred words whose headword or meaning contains `searchText`. */

@@ -1,11 +1,9 @@
-import { act, fireEvent } from '@testing-library/react-native';
-
 import { AppError } from '@/domain/app-error';
 import { adminFirestore } from '@/test/support/admin';
 import { expectUploaded, launchAsLearner, type RunningApp } from '@/test/support/app';
 import { createProgress, createWordId } from '@/test/support/learners';
 import { createStars, createWordRecords } from '@/test/support/vocabulary';
-import { answerKnow, findCard } from '@/test/support/word-study';
+import { answerKnow, findCard, pressAsSecondTap } from '@/test/support/word-study';
 
 async function openDrills(app: RunningApp, source: string) {
   await app.pressTab('Words');
@@ -145,12 +143,12 @@ it('stars a missed word on request, and writes no progress', async () => {
   expect(progress.data()).toMatchObject({ stage: 3, lapses: 2, updatedAt: 1 });
 });
 
-it('keeps the result on the screen after a double tap on Results', async () => {
+it.each(['Done', 'Redo misses'])('ignores %s under a double tap on Results', async (name) => {
   const app = await misspellLibrary();
   await app.pressButton('Results');
   await app.findByText('0 of 1 correct');
 
-  await act(async () => fireEvent.press(app.getByRole('button', { name: 'Done' })));
+  await pressAsSecondTap(app, name);
 
   expect(app.getByText('0 of 1 correct')).toBeOnTheScreen();
 });

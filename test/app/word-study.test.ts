@@ -4,15 +4,16 @@ import { hoursToMilliseconds, minutesToMilliseconds } from 'date-fns';
 import { AppError } from '@/domain/app-error';
 import { getToday } from '@/services/clock';
 import { adminFirestore } from '@/test/support/admin';
-import { expectUploaded, launchApp, launchAsLearner, type RunningApp } from '@/test/support/app';
+import { expectUploaded, launchApp, launchAsLearner } from '@/test/support/app';
 import { TestDevice } from '@/test/support/device';
-import { createProgress, createWordId, FIRST_HEADWORDS } from '@/test/support/learners';
-import { answerKnow, findCard, LIBRARY_DUE, startRound } from '@/test/support/word-study';
-
-async function openBookList(app: RunningApp) {
-  await app.pressTab('Words');
-  await app.pressButton(/Word books/);
-}
+import { createWordId, FIRST_HEADWORDS } from '@/test/support/learners';
+import {
+  answerKnow,
+  findCard,
+  LIBRARY_DUE,
+  pressAsSecondTap,
+  startRound,
+} from '@/test/support/word-study';
 
 describe('a round', () => {
   it('takes Know tapped twice within 80 ms as one answer', async () => {
@@ -20,8 +21,7 @@ describe('a round', () => {
     await answerKnow(app, ['schoolbag']);
     await findCard(app, 'book');
 
-    app.device.clock.advance(80);
-    fireEvent.press(app.getByRole('button', { name: /^Know,/ }));
+    await pressAsSecondTap(app, /^Know,/);
     await app.pressButton('Close');
 
     expect(await app.findByLabelText('New words 4')).toBeOnTheScreen();
@@ -93,6 +93,16 @@ describe('a round', () => {
     expect(await findCard(app, 'desk')).toBeOnTheScreen();
   });
 
+  it('leaves Home in the stack when it is closed during the check-in write', async () => {
+    const app = await startRound();
+    await answerKnow(app, FIRST_HEADWORDS.slice(0, 5));
+    await app.pressButton('Check in');
+
+    fireEvent.press(app.getByRole('button', { name: 'Close' }));
+
+    expect(await app.findByText('Well done today, Mei')).toBeOnTheScreen();
+  });
+
   it('logs its minutes, without the idle time', async () => {
     const app = await startRound();
     await findCard(app, 'schoolbag');
@@ -128,36 +138,6 @@ describe('pronunciation', () => {
     await app.pressButton('Pronounce schoolbag');
 
     expect(await app.findByText(/^Install an English voice/)).toBeOnTheScreen();
-  });
-});
-
-describe('word books', () => {
-  it('keeps the 30 learned words of a book after switching away and back', async () => {
-    const wordList = await adminFirestore.doc('wordBooks/primary/wordLists/current').get();
-    const wordIds = wordList
-      .get('units')
-      .flatMap((unit) => unit.wordIds)
-      .slice(0, 30);
-    const wordProgress = Object.fromEntries(wordIds.map((id) => [id, createProgress()]));
-    const app = await launchAsLearner({ records: { wordProgress } });
-    await openBookList(app);
-
-    await app.pressButton(/^观鸟词汇/);
-    await app.findByRole('button', { name: /^观鸟词汇/, selected: true });
-    await app.pressButton(/^小学核心词汇/);
-
-    expect(
-      await app.findByRole('button', { name: '小学核心词汇, 30 of 583 learned', selected: true }),
-    ).toBeOnTheScreen();
-  });
-
-  it('offers no new words from a premium book after the membership has ended', async () => {
-    const app = await launchAsLearner({
-      plan: { wordBookId: 'cet4' },
-      wallet: { memberUntil: Date.now() - 1 },
-    });
-
-    expect(await app.findByLabelText('New words 0')).toBeOnTheScreen();
   });
 });
 

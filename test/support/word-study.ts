@@ -1,6 +1,8 @@
+import { act, fireEvent } from '@testing-library/react-native';
+
 import { launchAsLearner, type RunningApp } from './app';
 import { TestDevice } from './device';
-import { createProgress, createWordId } from './learners';
+import { createProgress, createWordId, type LearnerOptions } from './learners';
 
 export const LIBRARY_DUE = {
   records: { wordProgress: { [createWordId('library')]: createProgress({ stage: 4 }) } },
@@ -10,6 +12,20 @@ export async function startRound(options = {}, device = new TestDevice()) {
   const app = await launchAsLearner(options, device);
   await app.pressButton('Start studying');
   return app;
+}
+
+export async function openFromWordsTab(rowName: RegExp, records: LearnerOptions['records'] = {}) {
+  const app = await launchAsLearner({ records });
+  await app.pressTab('Words');
+  await app.pressButton(rowName);
+  return app;
+}
+
+/** Presses the first button named `name` 80 ms after the previous tap, as a double tap does. */
+export async function pressAsSecondTap(app: RunningApp, name: string | RegExp) {
+  const [button] = await app.findAllByRole('button', { name });
+  app.device.clock.advance(80);
+  await act(async () => fireEvent.press(button!));
 }
 
 export async function findCard(app: RunningApp, headword: string) {

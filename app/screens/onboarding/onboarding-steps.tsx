@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column } from '@/components/layout';
 import { OptionCard } from '@/components/option-card';
 import { Tag } from '@/components/tag';
 import { TextField } from '@/components/text-field';
@@ -49,7 +50,7 @@ export function BookStep({
   const isLocked = usePremiumLock();
 
   return (
-    <>
+    <Column role="radiogroup">
       {books.map((book) => {
         const wordCount = t('words.wordCount', { count: book.wordCount });
         return (
@@ -73,7 +74,7 @@ export function BookStep({
           />
         );
       })}
-    </>
+    </Column>
   );
 }
 

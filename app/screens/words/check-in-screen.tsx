@@ -62,7 +62,7 @@ function NextSteps(): ReactElement {
         />
       )}
       <Button
-        variant="secondary"
+        variant={exercise ? 'secondary' : 'primary'}
         label={t('words.backHome')}
         onPress={() => navigation.dispatch(StackActions.popTo('LearnerTabs', { screen: 'Home' }))}
       />

@@ -5,26 +5,22 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { Row } from '@/components/layout';
 import type { Word } from '@/domain/content/word';
+import type { Drill } from '@/hooks/words/use-drill';
 import { useStarToggle } from '@/hooks/words/use-starred-words';
 import { useWordCard } from '@/hooks/words/use-word-card';
 
 interface DrillFeedbackProps {
+  drill: Drill;
   word: Word;
   isCorrect: boolean;
-  isLast: boolean;
-  onContinue(): void;
 }
 
 /** The actions after an answer. A miss also offers to star the word. */
-export function DrillFeedback({
-  word,
-  isCorrect,
-  isLast,
-  onContinue,
-}: DrillFeedbackProps): ReactElement {
+export function DrillFeedback({ drill, word, isCorrect }: DrillFeedbackProps): ReactElement {
   const { t } = useTranslation();
   const card = useWordCard(word.id);
   const starToggle = useStarToggle();
+  const isLast = drill.questionIndex === drill.questionCount - 1;
   const verdict = t(isCorrect ? 'vocabulary.drills.correct' : 'vocabulary.drills.incorrect');
   useEffect(() => AccessibilityInfo.announceForAccessibility(verdict), [verdict]);
 
@@ -36,13 +32,13 @@ export function DrillFeedback({
           icon={card.star ? 'star' : 'star-outline'}
           label={t(card.star ? 'vocabulary.drills.starred' : 'vocabulary.drills.star')}
           isDisabled={card.star !== null}
-          onPress={() => starToggle.mutate(card)}
+          onPress={() => drill.acceptTap() && starToggle.mutate(card)}
           style={styles.button}
         />
       )}
       <Button
         label={t(isLast ? 'vocabulary.drills.finish' : 'words.nextCard')}
-        onPress={onContinue}
+        onPress={drill.showNextQuestion}
         style={styles.button}
       />
     </Row>

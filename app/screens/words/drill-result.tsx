@@ -42,7 +42,7 @@ export function DrillResult({ drill, wordIds }: DrillResultProps): ReactElement 
           <Button
             variant="secondary"
             label={t(isPerfect ? 'vocabulary.drills.again' : 'vocabulary.drills.retryMissed')}
-            onPress={restartDrill}
+            onPress={() => drill.acceptTap() && restartDrill()}
             style={styles.button}
           />
           <Button

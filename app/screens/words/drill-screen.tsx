@@ -1,5 +1,5 @@
 import { type StaticScreenProps, useRoute } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
@@ -14,7 +14,7 @@ import { DrillFeedback } from './drill-feedback';
 import { DrillOptions } from './drill-options';
 import { AudioPrompt, HeadwordPrompt } from './drill-prompts';
 import { DrillResult } from './drill-result';
-import { SpellingCorrection, SpellingField } from './drill-spelling';
+import { SpellingCorrection, SpellingForm } from './drill-spelling';
 
 type DrillScreenProps = StaticScreenProps<{ kind: DrillKind; wordIds: string[] }>;
 
@@ -51,18 +51,12 @@ interface QuestionScreenProps {
 function QuestionScreen({ drill, question }: QuestionScreenProps): ReactElement {
   const { t } = useTranslation();
   const recordActivity = useStudyTimer();
-  const [spelling, setSpelling] = useState('');
   const { kind, answer, questionIndex, questionCount } = drill;
   const { word } = question;
 
-  const showNextQuestion = (): void => {
-    drill.showNextQuestion();
-    setSpelling('');
-  };
-  const submitLabel = t(spelling.trim() ? 'vocabulary.drills.check' : 'vocabulary.drills.skip');
-
   return (
     <Screen
+      scrollKey={word.id}
       onTouchStart={recordActivity}
       header={
         <ProgressHeader
@@ -76,22 +70,7 @@ function QuestionScreen({ drill, question }: QuestionScreenProps): ReactElement 
           max={questionCount}
         />
       }
-      footer={
-        answer ? (
-          <DrillFeedback
-            word={word}
-            isCorrect={answer.isCorrect}
-            isLast={questionIndex === questionCount - 1}
-            onContinue={showNextQuestion}
-          />
-        ) : (
-          <Button
-            label={submitLabel}
-            variant={spelling.trim() ? 'primary' : 'secondary'}
-            onPress={() => drill.submitResponse(spelling)}
-          />
-        )
-      }
+      footer={<QuestionActions drill={drill} question={question} />}
     >
       {kind === 'meaning' ? (
         <HeadwordPrompt word={word} />
@@ -99,16 +78,24 @@ function QuestionScreen({ drill, question }: QuestionScreenProps): ReactElement 
         <AudioPrompt word={word} showsMeaning={kind === 'spelling' || answer !== undefined} />
       )}
       {kind !== 'spelling' && <DrillOptions drill={drill} question={question} />}
-      {kind === 'spelling' && !answer && (
-        <SpellingField
-          value={spelling}
-          onChangeText={setSpelling}
-          onSubmit={() => drill.submitResponse(spelling)}
-        />
-      )}
       {kind === 'spelling' && answer && (
         <SpellingCorrection answer={answer.response} headword={word.headword} />
       )}
     </Screen>
+  );
+}
+
+function QuestionActions({ drill, question }: QuestionScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { kind, answer, submitResponse } = drill;
+  if (answer)
+    return <DrillFeedback drill={drill} word={question.word} isCorrect={answer.isCorrect} />;
+  if (kind === 'spelling') return <SpellingForm onSubmit={submitResponse} />;
+  return (
+    <Button
+      variant="secondary"
+      label={t('vocabulary.drills.skip')}
+      onPress={() => submitResponse('')}
+    />
   );
 }

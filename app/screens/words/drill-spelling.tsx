@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, Text } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
@@ -14,29 +15,33 @@ import { compareSpelling, type MarkedLetter } from '@/domain/spelling';
 /** Latin keyboards without suggestions, which would give the spelling away. */
 const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
-interface SpellingFieldProps {
-  value: string;
-  onChangeText(text: string): void;
-  onSubmit(): void;
-}
-
-export function SpellingField({ value, onChangeText, onSubmit }: SpellingFieldProps): ReactElement {
+/** Belongs in the screen's footer, where the keyboard cannot cover the field. */
+export function SpellingForm({ onSubmit }: { onSubmit(spelling: string): void }): ReactElement {
   const { t } = useTranslation();
+  const [spelling, setSpelling] = useState('');
+  const isEmpty = spelling.trim() === '';
   return (
-    <TextField
-      label={t('vocabulary.drills.spellingField')}
-      value={value}
-      onChangeText={onChangeText}
-      onSubmitEditing={() => value.trim() !== '' && onSubmit()}
-      maxLength={MAX_TERM_LENGTH}
-      keyboardType={KEYBOARD_TYPE}
-      returnKeyType="done"
-      autoFocus
-      autoCapitalize="none"
-      autoComplete="off"
-      autoCorrect={false}
-      spellCheck={false}
-    />
+    <>
+      <TextField
+        label={t('vocabulary.drills.spellingField')}
+        value={spelling}
+        onChangeText={setSpelling}
+        onSubmitEditing={() => !isEmpty && onSubmit(spelling)}
+        maxLength={MAX_TERM_LENGTH}
+        keyboardType={KEYBOARD_TYPE}
+        returnKeyType="done"
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+      />
+      <Button
+        label={t(isEmpty ? 'vocabulary.drills.skip' : 'vocabulary.drills.check')}
+        variant={isEmpty ? 'secondary' : 'primary'}
+        onPress={() => onSubmit(spelling)}
+      />
+    </>
   );
 }
 

@@ -9,6 +9,7 @@ import { Notice } from '@/components/notice';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { colors } from '@/constants/theme';
+import { useTapGuard } from '@/hooks/use-tap-guard';
 import { useKnownChange, useKnownWords } from '@/hooks/words/use-known-words';
 
 import { WordList } from './word-list';
@@ -18,6 +19,7 @@ export function KnownWordsScreen(): ReactElement {
   const navigation = useNavigation();
   const { query, loadMore } = useKnownWords();
   const knownChange = useKnownChange();
+  const acceptTap = useTapGuard();
 
   return (
     <Screen isScrollable={false} header={<BackHeader title={t('vocabulary.known.title')} />}>
@@ -37,7 +39,9 @@ export function KnownWordsScreen(): ReactElement {
                 icon="arrow-undo"
                 color={colors.accent}
                 label={t('vocabulary.known.restore', { headword: word.headword })}
-                onPress={() => knownChange.mutate({ wordIds: [word.id], isKnown: false })}
+                onPress={() =>
+                  acceptTap() && knownChange.mutate({ wordIds: [word.id], isKnown: false })
+                }
               />
             )}
             emptyState={

@@ -12,9 +12,11 @@ import type { StudyRound } from '@/services/words/study-round';
 export function DailyRoundEnd({ round }: { round: StudyRound }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const checkIn = useAction(async () => {
-    if (await round.checkIn()) navigation.dispatch(StackActions.replace('CheckIn'));
-  });
+  const checkIn = useAction(() => round.checkIn());
+  // Not called once the round is closed, when `replace` would remove the tabs instead.
+  const onSuccess = (isSaved: boolean): void => {
+    if (isSaved) navigation.dispatch(StackActions.replace('CheckIn'));
+  };
 
   return (
     <QueryView query={useCheckInStatus()} skeletonHeights={[420]}>
@@ -28,7 +30,7 @@ export function DailyRoundEnd({ round }: { round: StudyRound }): ReactElement {
             label: t(isCheckedIn ? 'words.checkedIn' : 'words.checkIn'),
             isDisabled: isCheckedIn,
             isBusy: checkIn.isPending,
-            onPress: () => checkIn.mutate(),
+            onPress: () => checkIn.mutate(undefined, { onSuccess }),
           }}
         >
           {isCheckedIn && (

@@ -6,6 +6,7 @@ import { Button } from '@/components/button';
 import { BackHeader } from '@/components/headers';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
+import { useTapGuard } from '@/hooks/use-tap-guard';
 import { useKnownChange } from '@/hooks/words/use-known-words';
 import { useUnitCards } from '@/hooks/words/use-word-books';
 import type { WordCard } from '@/services/words/word-cards';
@@ -32,6 +33,7 @@ export function UnitScreen({ route }: UnitScreenProps): ReactElement {
 function KnownUnitButton({ cards }: { cards: WordCard[] }): ReactElement {
   const { t } = useTranslation();
   const knownChange = useKnownChange();
+  const acceptTap = useTapGuard();
   const isUnitKnown = cards.every(({ isKnown }) => isKnown);
   const wordIds = cards.filter(({ isKnown }) => isKnown === isUnitKnown).map(({ word }) => word.id);
   return (
@@ -39,7 +41,7 @@ function KnownUnitButton({ cards }: { cards: WordCard[] }): ReactElement {
       variant="secondary"
       icon={isUnitKnown ? 'arrow-undo' : 'checkmark-done'}
       label={t(isUnitKnown ? 'vocabulary.known.unmarkUnit' : 'vocabulary.known.markUnit')}
-      onPress={() => knownChange.mutate({ wordIds, isKnown: !isUnitKnown })}
+      onPress={() => acceptTap() && knownChange.mutate({ wordIds, isKnown: !isUnitKnown })}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
@@ -9,6 +9,7 @@ import { List } from '@/components/list';
 import { Tag } from '@/components/tag';
 import { Touchable } from '@/components/touchable';
 import { colors, spacing } from '@/constants/theme';
+import { useTapGuard } from '@/hooks/use-tap-guard';
 import { useStarToggle } from '@/hooks/words/use-starred-words';
 import type { WordCard } from '@/services/words/word-cards';
 
@@ -33,16 +34,26 @@ export function WordList({
   renderAction,
 }: WordListProps): ReactElement {
   const starToggle = useStarToggle();
+  const acceptTap = useTapGuard();
   const [openWordId, setOpenWordId] = useState<string | null>(null);
+
+  const openEntry = ({ word }: WordCard): void => {
+    Keyboard.dismiss();
+    setOpenWordId(word.id);
+  };
+
   return (
     <>
       <List
         data={cards}
         keyExtractor={({ word }) => word.id}
         renderItem={({ item }) => (
-          <WordRow card={item} onOpen={() => setOpenWordId(item.word.id)}>
+          <WordRow card={item} onOpen={() => openEntry(item)}>
             {renderAction?.(item) ?? (
-              <StarButton isStarred={item.star !== null} onPress={() => starToggle.mutate(item)} />
+              <StarButton
+                isStarred={item.star !== null}
+                onPress={() => acceptTap() && starToggle.mutate(item)}
+              />
             )}
           </WordRow>
         )}

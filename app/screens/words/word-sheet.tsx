@@ -26,7 +26,7 @@ interface WordSheetProps {
   children?: ReactNode;
 }
 
-/** A word's dictionary entry, with its star and its "I know this already" mark. */
+/** A word's dictionary entry, with its star and its known mark. */
 export function WordSheet({
   wordId,
   sentence,

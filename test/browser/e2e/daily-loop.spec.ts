@@ -2,7 +2,7 @@ import { FIRST_HEADWORDS } from '@/test/support/learners';
 import { createEmailAddress } from '@/test/support/users';
 
 import { test } from '../support/phone';
-import { answerCard } from '../support/word-study';
+import { answerCard, pressAfterInterval } from '../support/word-study';
 
 test('a newcomer signs in with an e-mailed code and reaches check-in', async ({ phone }) => {
   await phone.signIn(createEmailAddress());
@@ -11,10 +11,10 @@ test('a newcomer signs in with an e-mailed code and reaches check-in', async ({ 
   await phone.pressRadio('Primary school');
   await phone.pressButton('Next');
   await phone.pressRadio('Pass an exam');
-  await phone.pressButton('Next');
-  await phone.pressButton('Next');
+  await pressAfterInterval(phone, 'Next');
+  await pressAfterInterval(phone, 'Next');
   await phone.pressTab(/^5$/);
-  await phone.pressButton('Start learning');
+  await pressAfterInterval(phone, 'Start learning');
 
   await phone.pressButton('Start studying');
   for (const headword of FIRST_HEADWORDS.slice(0, 5)) await answerCard(phone, headword, 'know');

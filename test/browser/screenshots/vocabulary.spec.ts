@@ -4,7 +4,7 @@ import { createProgress } from '@/test/support/learners';
 import { createStars, createWordRecords } from '@/test/support/vocabulary';
 
 import { type Phone, test } from '../support/phone';
-import { TAP_INTERVAL_MS } from '../support/word-study';
+import { pressAfterInterval } from '../support/word-study';
 
 const STARRED_HEADWORDS = ['library', 'umbrella', 'delicious', 'Wednesday', 'ice cream', 'borrow'];
 const TEACHER_LIST = `Unit 5 单词表
@@ -25,11 +25,6 @@ async function installSilentVoice({ page }: Phone) {
       speak: (utterance: EventTarget) => utterance.dispatchEvent(new Event('end')),
     });
   });
-}
-
-async function pressAfterInterval(phone: Phone, name: string | RegExp) {
-  await phone.page.waitForTimeout(TAP_INTERVAL_MS);
-  await phone.pressButton(name);
 }
 
 async function openDrills(phone: Phone) {

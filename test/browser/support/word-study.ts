@@ -2,8 +2,13 @@ import { expect } from '@playwright/test';
 
 import type { Phone } from './phone';
 
-/** Longer than the study round's double-tap guard. */
+/** Longer than the double-tap guard. */
 export const TAP_INTERVAL_MS = 300;
+
+export async function pressAfterInterval(phone: Phone, name: string | RegExp) {
+  await phone.page.waitForTimeout(TAP_INTERVAL_MS);
+  await phone.pressButton(name);
+}
 
 export async function answerCard(
   phone: Phone,
@@ -11,6 +16,5 @@ export async function answerCard(
   grade: 'know' | 'vague' | 'forgot',
 ) {
   await expect(phone.page.getByTestId('headword')).toHaveText(headword);
-  await phone.page.waitForTimeout(TAP_INTERVAL_MS);
-  await phone.pressButton(`${phone.t(`words.grades.${grade}`)},`);
+  await pressAfterInterval(phone, `${phone.t(`words.grades.${grade}`)},`);
 }

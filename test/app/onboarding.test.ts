@@ -1,0 +1,36 @@
+import { launchApp } from '@/test/support/app';
+import { TestDevice } from '@/test/support/device';
+import { createUser } from '@/test/support/users';
+import { pressAsSecondTap } from '@/test/support/word-study';
+
+/** The profile has its name, stage and goal, so each step needs only Next. */
+async function openQuotaStep() {
+  const device = new TestDevice();
+  await device.signIn(await createUser());
+  const app = launchApp(device);
+  for (let stepIndex = 0; stepIndex < 3; stepIndex += 1) await app.pressButton('Next');
+  return app;
+}
+
+it('stays on the quota step after a double tap on Next', async () => {
+  const app = await openQuotaStep();
+
+  await pressAsSecondTap(app, 'Start learning');
+  await app.pressTab('10');
+  await app.pressButton('Start learning');
+
+  expect(await app.findByLabelText('New words 10')).toBeOnTheScreen();
+});
+
+it('keeps the answers for a retry when saving fails offline', async () => {
+  const app = await openQuotaStep();
+  await app.pressTab('10');
+  await app.device.setOnline(false);
+  await app.pressButton('Start learning');
+  await app.findByText(/offline/);
+
+  await app.device.setOnline(true);
+  await app.pressButton('Start learning');
+
+  expect(await app.findByLabelText('New words 10')).toBeOnTheScreen();
+});
