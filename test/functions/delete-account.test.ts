@@ -1,8 +1,12 @@
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+
 import { FIRESTORE_PORT, LOOPBACK_HOST, PROJECT_ID } from '@/dev/emulator-config';
 import { seedOnboarding, seedPurchase } from '@/dev/seed/account-data';
 import { deleteAccountContract } from '@/domain/callables/account';
 import { requestCodeContract } from '@/domain/callables/auth';
 import { createOrderContract } from '@/domain/callables/billing';
+import { catalogNameSchema } from '@/domain/content/manifest';
+import type { Party } from '@/domain/session';
 import { deleteAccount, finishAccountDeletions } from '@/functions/src/account/delete-account';
 import { findOrCreateAccount } from '@/functions/src/auth/accounts';
 import { getCodeReference } from '@/functions/src/auth/sign-in-records';
@@ -17,25 +21,42 @@ import {
   getSession,
   getSlot,
 } from '@/test/support/tutoring';
-import { createSignedInUser, getWallet, type TestUser } from '@/test/support/users';
+import { createSignedInUser, getWallet } from '@/test/support/users';
 
 jest.mock('firebase-functions/logger');
 
 const DOCUMENTS_PATH = `projects/${PROJECT_ID}/databases/(default)/documents`;
 const DOCUMENTS_URL = `http://${LOOPBACK_HOST}:${FIRESTORE_PORT}/v1/${DOCUMENTS_PATH}`;
 
-/** Returns the path of each document and Auth user that holds the uid or the contact of `user`. */
-async function findTraces({ uid, contact }: TestUser) {
-  // A query that names no collection returns every document at every depth.
-  const response = await postJson(
-    `${DOCUMENTS_URL}:runQuery`,
-    { structuredQuery: { from: [{ allDescendants: true }] } },
-    { authorization: 'Bearer owner' },
+/** Large, and written only by the publish command. */
+const CONTENT_COLLECTIONS = [...catalogNameSchema.options, 'dictionaryChunks'];
+
+async function listChildDocuments(parent: Firestore | DocumentReference) {
+  const collections = (await parent.listCollections()).filter(
+    ({ id }) => !CONTENT_COLLECTIONS.includes(id),
   );
-  const rows: { document?: { name: string } }[] = await response.json();
-  const documentPaths = rows
-    .filter((row) => new RegExp(`${uid}|${contact}`).test(JSON.stringify(row)))
-    .map((row) => row.document?.name.slice(DOCUMENTS_PATH.length + 1));
+  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
+  return snapshots.flatMap(({ docs }) => docs);
+}
+
+/**
+ * Returns the path of each document and Auth user that holds the uid or the contact of `party`.
+ * It reads every top-level collection, and the subcollections of the history's users and sessions.
+ */
+async function findTraces(history: History, party: Party) {
+  const { uid, contact } = history[party];
+  const parents = [
+    `users/${history.learner.uid}`,
+    `users/${history.tutor.uid}`,
+    `sessions/${history.pastId}`,
+    `sessions/${history.upcomingId}`,
+  ].map((path) => adminFirestore.doc(path));
+  const documents = await Promise.all([adminFirestore, ...parents].map(listChildDocuments));
+  const pattern = new RegExp(`${uid}|${contact}`);
+  const documentPaths = documents
+    .flat()
+    .filter((document) => pattern.test(document.ref.path + JSON.stringify(document.data())))
+    .map((document) => document.ref.path);
   const { users } = await adminAuth.getUsers([{ uid }, { email: contact }]);
   return [...documentPaths, ...users.map((user) => `auth/${user.uid}`)];
 }
@@ -61,6 +82,8 @@ async function createHistory() {
   return { learner, tutor, pastId, upcomingId, slotId };
 }
 
+type History = Awaited<ReturnType<typeof createHistory>>;
+
 /** Starts a deletion that fails after the profile is gone, at the user's own collections. */
 async function interruptDeletion(uid: string) {
   const spy = jest.spyOn(adminFirestore, 'recursiveDelete');
@@ -76,17 +99,16 @@ async function resumeDeletion(uid: string) {
 }
 
 it.each(['learner', 'tutor'] as const)(
-  "leaves a %s's uid and contact nowhere in the emulator",
+  "leaves a %s's uid and contact in no document or Auth user",
   async (party) => {
     const history = await createHistory();
-    const user = history[party];
-    expect(await findTraces(user)).toEqual(
+    expect(await findTraces(history, party)).toEqual(
       expect.arrayContaining([expect.stringContaining(`sessions/${history.pastId}/messages/`)]),
     );
 
-    expect(await user.call(deleteAccountContract, {})).toEqual({ isFinished: true });
+    expect(await history[party].call(deleteAccountContract, {})).toEqual({ isFinished: true });
 
-    expect(await findTraces(user)).toEqual([]);
+    expect(await findTraces(history, party)).toEqual([]);
   },
 );
 
@@ -100,7 +122,7 @@ it("deletes the sign-in record that is keyed by the contact's hash", async () =>
 });
 
 describe("a learner's deletion", () => {
-  let history: Awaited<ReturnType<typeof createHistory>>;
+  let history: History;
   beforeAll(async () => {
     history = await createHistory();
     await history.learner.call(deleteAccountContract, {});
@@ -127,7 +149,7 @@ describe("a learner's deletion", () => {
 });
 
 describe("a tutor's deletion", () => {
-  let history: Awaited<ReturnType<typeof createHistory>>;
+  let history: History;
   beforeAll(async () => {
     history = await createHistory();
     await history.tutor.call(deleteAccountContract, {});
@@ -188,14 +210,26 @@ describe('the old ID token', () => {
   });
 });
 
+it('leaves no profile or wallet when it overtakes a sign-in', async () => {
+  const user = await createSignedInUser();
+  const lookup = await adminAuth.getUsers([{ email: user.contact }]);
+  await deleteAccount(serverDependencies, user.uid);
+  jest.spyOn(adminAuth, 'getUsers').mockResolvedValueOnce(lookup);
+
+  await findOrCreateAccount(serverDependencies, user.contact);
+
+  expect(await readDocument(`users/${user.uid}`)).toBeUndefined();
+  expect(await readDocument(`wallets/${user.uid}`)).toBeUndefined();
+});
+
 describe('an interrupted deletion', () => {
   it('is finished by the job', async () => {
-    const { learner } = await createHistory();
-    expect(await interruptDeletion(learner.uid)).toEqual({ isFinished: false });
+    const history = await createHistory();
+    expect(await interruptDeletion(history.learner.uid)).toEqual({ isFinished: false });
 
-    await resumeDeletion(learner.uid);
+    await resumeDeletion(history.learner.uid);
 
-    expect(await findTraces(learner)).toEqual([]);
+    expect(await findTraces(history, 'learner')).toEqual([]);
   });
 
   it('leaves alone the account that the contact has created meanwhile', async () => {

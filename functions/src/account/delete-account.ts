@@ -1,7 +1,8 @@
 import { minutesToMilliseconds } from 'date-fns';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-import { getDeletionReference } from '../auth/accounts';
+import { deleteAuthUser } from '../auth/accounts';
 import { getCodeReference } from '../auth/sign-in-records';
 import { deleteWallet } from '../billing/wallet';
 import type { ServerDependencies } from '../dependencies';
@@ -13,6 +14,11 @@ const RESUME_DELAY_MS = minutesToMilliseconds(2);
 /** Bounds one run of the job. The next run takes the rest. */
 const MAX_DELETIONS_PER_RUN = 20;
 
+/** The record that exists from the start of an account's deletion until it is finished. */
+function getDeletionReference(firestore: Firestore, uid: string): DocumentReference {
+  return firestore.collection('accountDeletions').doc(uid);
+}
+
 /** Without the profile, the rules and the callables refuse the user's remaining ID tokens. */
 async function startDeletion({ firestore, now }: ServerDependencies, uid: string): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
@@ -22,12 +28,12 @@ async function startDeletion({ firestore, now }: ServerDependencies, uid: string
   });
 }
 
-async function deleteAuthUser(dependencies: ServerDependencies, uid: string): Promise<void> {
+async function deleteIdentity(dependencies: ServerDependencies, uid: string): Promise<void> {
   const [user] = (await dependencies.auth.getUsers([{ uid }])).users;
   if (!user) return;
   const contact = user.email ?? user.phoneNumber;
   if (contact) await getCodeReference(dependencies, contact).delete();
-  await dependencies.auth.deleteUser(uid);
+  await deleteAuthUser(dependencies.auth, uid);
 }
 
 /** Every step can be repeated, and the deletion record goes last. */
@@ -37,7 +43,7 @@ async function finishDeletion(dependencies: ServerDependencies, uid: string): Pr
   await firestore.recursiveDelete(firestore.collection('users').doc(uid));
   const ordersQuery = firestore.collection('orders').where('userId', '==', uid);
   await drainQuery(ordersQuery, (order) => order.ref.delete());
-  await deleteAuthUser(dependencies, uid);
+  await deleteIdentity(dependencies, uid);
   await getDeletionReference(firestore, uid).delete();
 }
 

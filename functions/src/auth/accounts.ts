@@ -1,4 +1,4 @@
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { type Auth, FirebaseAuthError } from 'firebase-admin/auth';
 import { randomUUID } from 'node:crypto';
 
 import { createWallet } from '../billing/wallet';
@@ -9,47 +9,52 @@ import type { Profile } from '@/domain/profile';
 
 type AccountDependencies = Pick<ServerDependencies, 'firestore' | 'auth' | 'now'>;
 
-/** The record that exists from the start of an account's deletion until it is finished. */
-export function getDeletionReference(firestore: Firestore, uid: string): DocumentReference {
-  return firestore.collection('accountDeletions').doc(uid);
-}
-
-async function findOrCreateAuthUser(
-  { auth, firestore }: AccountDependencies,
-  contact: string,
-): Promise<string> {
-  const isEmail = isEmailContact(contact);
-  const identifier = isEmail ? { email: contact } : { phoneNumber: contact };
-  const [existingUser] = (await auth.getUsers([identifier])).users;
-  if (existingUser) {
-    const deletion = await getDeletionReference(firestore, existingUser.uid).get();
-    if (!deletion.exists) return existingUser.uid;
-    // The deletion job still removes this uid's data, so the contact moves to a new uid.
-    await auth.deleteUser(existingUser.uid);
+/** Succeeds for a missing user, because a sign-in and an account deletion can both delete it. */
+export async function deleteAuthUser(auth: Auth, uid: string): Promise<void> {
+  try {
+    await auth.deleteUser(uid);
+  } catch (error) {
+    if (!(error instanceof FirebaseAuthError && error.hasCode('user-not-found'))) throw error;
   }
-  const user = await auth.createUser({ uid: randomUUID(), ...identifier, emailVerified: isEmail });
-  return user.uid;
 }
 
-/** Returns the uid of the normalized `contact`, whose Auth user, profile and wallet then exist. */
+async function createProfileAndWallet(
+  { firestore, now }: AccountDependencies,
+  uid: string,
+): Promise<void> {
+  const profile: Profile = {
+    role: 'learner',
+    displayName: '',
+    stage: null,
+    goal: null,
+    createdAt: now(),
+  };
+  await firestore.runTransaction(async (transaction) => {
+    transaction.create(firestore.collection('users').doc(uid), profile);
+    createWallet(firestore, transaction, uid);
+  });
+}
+
+/**
+ * Returns the uid of the normalized `contact`, whose Auth user, profile and wallet then exist.
+ * It writes documents only under a new uid, so it cannot restore any that a deletion removed.
+ */
 export async function findOrCreateAccount(
   dependencies: AccountDependencies,
   contact: string,
 ): Promise<string> {
-  const { firestore, now } = dependencies;
-  const uid = await findOrCreateAuthUser(dependencies, contact);
-  await firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(firestore.collection('users').doc(uid));
-    if (snapshot.exists) return;
-    const profile: Profile = {
-      role: 'learner',
-      displayName: '',
-      stage: null,
-      goal: null,
-      createdAt: now(),
-    };
-    transaction.create(snapshot.ref, profile);
-    createWallet(firestore, transaction, uid);
-  });
+  const { auth, firestore } = dependencies;
+  const isEmail = isEmailContact(contact);
+  const identifier = isEmail ? { email: contact } : { phoneNumber: contact };
+  const [existingUser] = (await auth.getUsers([identifier])).users;
+  if (existingUser) {
+    const profile = await firestore.collection('users').doc(existingUser.uid).get();
+    if (profile.exists) return existingUser.uid;
+    // The account is being deleted, or its creation was interrupted.
+    await deleteAuthUser(auth, existingUser.uid);
+  }
+  const uid = randomUUID();
+  await auth.createUser({ uid, ...identifier, emailVerified: isEmail });
+  await createProfileAndWallet(dependencies, uid);
   return uid;
 }
