@@ -3,9 +3,12 @@ import { signOut } from 'firebase/auth';
 
 import { adminFirestore } from '@/test/support/admin';
 import { TestDevice } from '@/test/support/device';
+import { dropNextReply } from '@/test/support/lost-reply';
 import { createUser } from '@/test/support/users';
 
-import { closeAccount, deleteAccount } from './account-removal-service';
+import { closeAccount, deleteAccount, resumeErasure } from './account-removal-service';
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('deleteAccount', () => {
   async function openNewAccount() {
@@ -63,3 +66,33 @@ it.each([
     expect(device.dependencies.databaseFiles.listFileNames()).toHaveLength(expectedFileCount);
   },
 );
+
+describe('unsynced work after a deletion request without a reply', () => {
+  async function requestDeletion() {
+    const device = new TestDevice();
+    const account = await device.openAccount(await createUser());
+    await account.editRecords((editor) => editor.put('knownWords', 'a', {}));
+    dropNextReply('deleteAccount');
+    await expect(deleteAccount(account)).rejects.toMatchObject({ reason: 'timeout' });
+    return { account, dependencies: device.dependencies };
+  }
+
+  it('is erased when Firebase Auth ends the sign-in', async () => {
+    const { account, dependencies } = await requestDeletion();
+    await signOut(account.firebase.auth);
+
+    await closeAccount(account);
+
+    expect(dependencies.databaseFiles.listFileNames()).toEqual([]);
+  });
+
+  it('is kept, also at the next start, when the user signs out', async () => {
+    const { account, dependencies } = await requestDeletion();
+    await account.signOut('requested');
+
+    await closeAccount(account);
+    await resumeErasure(dependencies, null);
+
+    expect(dependencies.databaseFiles.listFileNames()).toHaveLength(1);
+  });
+});

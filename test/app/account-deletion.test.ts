@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { deleteAccount } from '@/functions/src/account/delete-account';
 import { adminAuth, readDocument, serverDependencies } from '@/test/support/admin';
-import { launchAs, launchAsLearner } from '@/test/support/app';
+import { launchApp, launchAs, launchAsLearner } from '@/test/support/app';
 import { createUser } from '@/test/support/users';
 
 type SignedInApp = Awaited<ReturnType<typeof launchAs>>;
@@ -50,6 +50,17 @@ it("erases the phone's database and downloads, and returns to sign-in", async ()
 
   await app.findByText('Your account has been deleted.');
   await expectLocalDataErased(app);
+});
+
+it('erases the database at the next start when the app is killed after the sign-out', async () => {
+  const app = await launchWithDeletionSpy();
+  const { databaseFiles } = app.device.dependencies;
+  const deleteSpy = jest.spyOn(databaseFiles, 'delete').mockReturnValueOnce(new Promise(() => {}));
+  await confirmDeletion(app);
+  await waitFor(() => expect(deleteSpy).toHaveBeenCalled());
+  app.kill();
+
+  await expectLocalDataErased({ ...app, ...launchApp(app.device) });
 });
 
 it("deletes a tutor's profile", async () => {
