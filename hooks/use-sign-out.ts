@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOverlays } from '@/contexts/overlay-context';
-import { countUnsyncedRows } from '@/services/sync/local-versions';
+import { pushBeforeSignOut } from '@/services/sign-out-service';
 
 import { type Action, useAction } from './use-action';
 
@@ -10,16 +10,14 @@ export function useSignOut(): Action {
   const { t } = useTranslation();
   const { showDialog } = useOverlays();
 
-  return useAction(async ({ database, signOut, sync }) => {
-    await sync.pushChanges();
-    const { pendingCount, rejectedCount } = await countUnsyncedRows(database);
-    const count = pendingCount + rejectedCount;
+  return useAction(async (account) => {
+    const count = await pushBeforeSignOut(account);
     const isConfirmed = await showDialog({
       title: t('auth.signOutTitle'),
       message: count > 0 ? t('auth.signOutUnsynced', { count }) : t('auth.signOutSynced'),
       confirmLabel: t('auth.signOut'),
       isDestructive: count > 0,
     });
-    if (isConfirmed) await signOut('requested');
+    if (isConfirmed) await account.signOut('requested');
   });
 }
