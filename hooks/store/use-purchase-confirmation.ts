@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/contexts/account-context';
@@ -13,6 +13,10 @@ import {
 } from '@/services/store/purchase-service';
 
 import { type Action, useErrorToast } from '../use-action';
+import { useNow } from '../use-now';
+
+/** Also bounds the waits that no request times: for earlier confirmations, and for the order. */
+const MAX_CONFIRMING_MS = 20_000;
 
 interface ConfirmationCallbacks {
   onSuccess?(confirmations: Confirmation[]): void;
@@ -85,14 +89,20 @@ export function usePaymentProgress(
   orderId: string,
   result?: PurchaseResult,
 ): { progress: PaymentProgress; retry(): void } {
+  const { clock } = useAccount();
+  const [startedAt, setStartedAt] = useState(() => clock.now());
+  const isOverdue = useNow(1000) - startedAt >= MAX_CONFIRMING_MS;
   const confirmation = usePurchaseConfirmation();
   const { mutate: confirmPurchases } = confirmation;
   useEffect(() => {
     if (result === 'success') confirmPurchases();
   }, [result, confirmPurchases]);
 
-  const retryConfirmation = (): void => confirmPurchases();
-  if (result === 'success')
-    return { progress: getProgress(confirmation, orderId), retry: retryConfirmation };
-  return { progress: result === 'failed' ? 'failed' : 'pending', retry: retryConfirmation };
+  const retry = (): void => {
+    setStartedAt(clock.now());
+    confirmPurchases();
+  };
+  if (result !== 'success') return { progress: result === 'failed' ? 'failed' : 'pending', retry };
+  const progress = getProgress(confirmation, orderId);
+  return { progress: progress === 'confirming' && isOverdue ? 'unconfirmed' : progress, retry };
 }

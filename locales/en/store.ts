@@ -50,7 +50,7 @@ export const store = {
     },
     unconfirmed: {
       title: 'Not confirmed yet',
-      hint: "We couldn't get an answer from the app store. Don't pay again: we check whenever you open Oriole.",
+      hint: "We couldn't confirm your payment yet. Don't pay again: Oriole checks whenever you open it online.",
     },
     pending: {
       title: 'Awaiting payment',

@@ -37,7 +37,7 @@ export const store = {
     confirming: { title: '正在确认支付', hint: '正在向应用商店核对，通常只要几秒钟。' },
     unconfirmed: {
       title: '暂时无法确认',
-      hint: '还没有得到应用商店的答复。请不要重复支付，每次打开莺语都会自动查询。',
+      hint: '还没有查到支付结果。请不要重复支付，联网打开莺语时会自动查询。',
     },
     pending: {
       title: '等待支付',

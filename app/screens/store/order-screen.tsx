@@ -1,5 +1,5 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -19,10 +19,13 @@ import {
   type OrderState,
   type PurchaseResult,
 } from '@/domain/purchase';
+import type { QueryState } from '@/domain/query-state';
 import { type Order, ORDER_LIFETIME_MINUTES, type Product, PRODUCTS } from '@/domain/store';
 import { useOrder } from '@/hooks/store/use-orders';
 import { usePaymentProgress } from '@/hooks/store/use-purchase-confirmation';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { useLastData } from '@/hooks/use-last-data';
+import type { Checkout } from '@/services/store/purchase-service';
 
 import { ORDER_APPEARANCES } from './order-appearance';
 
@@ -33,32 +36,52 @@ const CHECKOUT_SCREEN_COUNT = 2;
 type OrderScreenProps = StaticScreenProps<{ orderId: string; result?: PurchaseResult }>;
 
 export function OrderScreen({ route }: OrderScreenProps): ReactElement {
-  const { t } = useTranslation();
   const { orderId, result } = route.params;
-  const query = useOrder(orderId);
-  const { progress, retry } = usePaymentProgress(orderId, result);
-  const state = query.data && getOrderState(query.data, progress);
-  const isCheckout = result !== undefined;
+  const query = useLastData(useOrder(orderId));
+  if (result) return <CheckoutResult orderId={orderId} result={result} query={query} />;
 
   return (
-    <Screen
-      header={<BackHeader title={t('store.order')} />}
-      footer={isCheckout && state && <CheckoutActions state={state} onRetry={retry} />}
-    >
+    <OrderFrame>
       <QueryView query={query} skeletonHeights={[260, 130]}>
         {(order) =>
-          order &&
-          state && (
+          order && (
             <>
-              <OrderStatus state={state} />
-              {isCheckout && state === 'paid' && <NewBalance product={order.product} />}
+              <OrderStatus state={getOrderState(order)} />
               <OrderDetails order={order} />
             </>
           )
         }
       </QueryView>
-    </Screen>
+    </OrderFrame>
   );
+}
+
+/** Shows the payment's progress without the order too, so that nobody offline pays again. */
+function CheckoutResult({
+  orderId,
+  result,
+  query,
+}: Checkout & { query: QueryState<Order | null> }): ReactElement {
+  const { progress, retry } = usePaymentProgress(orderId, result);
+  const order = query.data;
+  const state = order ? getOrderState(order, progress) : progress;
+  const checkAgain = (): void => {
+    retry();
+    if (query.error) query.refetch();
+  };
+
+  return (
+    <OrderFrame footer={<CheckoutActions state={state} onRetry={checkAgain} />}>
+      <OrderStatus state={state} />
+      {order && state === 'paid' && <NewBalance product={order.product} />}
+      {order && <OrderDetails order={order} />}
+    </OrderFrame>
+  );
+}
+
+function OrderFrame(props: { footer?: ReactNode; children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  return <Screen header={<BackHeader title={t('store.order')} />} {...props} />;
 }
 
 function OrderStatus({ state }: { state: OrderState }): ReactElement {
