@@ -14,6 +14,8 @@ export function useReminderTaps(): void {
   const [tap, setTap] = useState<{ id: string } | null>(null);
 
   const openReminder = useEffectEvent((id: string) => {
+    // A tutor's next reminder falls within the current session, whose room it would replace.
+    if (navigation.getState()?.routes.at(-1)?.name === 'LiveSession') return;
     if (id.startsWith(SESSION_REMINDER_ID_PREFIX)) {
       const sessionId = id.slice(SESSION_REMINDER_ID_PREFIX.length);
       navigation.navigate(role === 'learner' ? 'SessionDetail' : 'LiveSession', { sessionId });

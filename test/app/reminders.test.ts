@@ -1,4 +1,4 @@
-import { fireEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { hoursToMilliseconds } from 'date-fns';
 import { signOut } from 'firebase/auth';
 
@@ -194,6 +194,19 @@ describe('session reminder', () => {
     app.device.dependencies.notifications.tapNotification(`session-${sessionId}`);
 
     expect(await app.findByText(expectedText)).toBeTruthy();
+  });
+
+  it('leaves the open room alone when it is tapped for the next session', async () => {
+    const { app, learner, sessionId } = await launchWithSession('tutor');
+    const { notifications } = app.device.dependencies;
+    notifications.tapNotification(`session-${sessionId}`);
+    await app.findByText("The room isn't open yet");
+
+    await act(async () => notifications.tapNotification('session-next'));
+
+    // Only a room that still follows the first session shows its cancellation.
+    await learner.call(cancelSessionContract, { sessionId, requireRefund: false });
+    expect(await app.findByText('Session cancelled')).toBeOnTheScreen();
   });
 
   it('is removed by a sign-out that the user did not start', async () => {
