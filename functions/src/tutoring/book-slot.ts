@@ -9,11 +9,11 @@ import { parseDocument } from '../documents';
 import { TutoringRefusalError } from './refusal';
 import { getSessionReference, queryUserSessions } from './session-store';
 import { getSlotReference, readSlot, SLOT_MS } from './slots';
-import { hasTutorRole, readTutor, refreshNextSlots } from './tutors';
+import { getTutorReference, hasTutorRole, refreshNextSlots } from './tutors';
 
 import type { bookSlotContract } from '@/domain/callables/tutoring';
 import { ACTIVE_STATUSES, type Session, sessionSchema } from '@/domain/session';
-import type { Tutor, TutorSlot } from '@/domain/tutor';
+import { type Tutor, tutorSchema, type TutorSlot } from '@/domain/tutor';
 import type { SessionCharge } from '@/domain/wallet';
 
 type BookingRequest = z.output<typeof bookSlotContract.requestSchema>;
@@ -56,7 +56,6 @@ function createSession(
 
 async function findOverlappingSession(
   firestore: Firestore,
-  transaction: Transaction,
   { uid, startAt }: { uid: string; startAt: number },
 ): Promise<Session | null> {
   const query = queryUserSessions(firestore, uid)
@@ -64,7 +63,7 @@ async function findOverlappingSession(
     .where('startAt', '>', startAt - SLOT_MS)
     .where('startAt', '<', startAt + SLOT_MS)
     .limit(1);
-  const [snapshot] = (await transaction.get(query)).docs;
+  const [snapshot] = (await query.get()).docs;
   return snapshot ? parseDocument(snapshot, sessionSchema) : null;
 }
 
@@ -74,21 +73,20 @@ async function takeSlot(
   booking: Booking,
 ): Promise<{ sessionId: string; tutorId: string }> {
   const { request, learner, now } = booking;
-  // Every booking writes the wallet, which serializes one learner's bookings and overlap checks.
+  // Every booking writes the wallet, so its lock serializes one learner's bookings. The overlap
+  // query therefore runs outside the transaction, where it locks no other session.
   const wallet = await openWallet(firestore, transaction, learner.uid);
   if (!wallet) throw new TutoringRefusalError('signed-out');
   const slot = await readSlot(firestore, transaction, request.slotId);
   if (!slot) throw new TutoringRefusalError('slot-unavailable');
   const { tutorId, startAt } = slot;
 
-  const overlap = await findOverlappingSession(firestore, transaction, {
-    uid: learner.uid,
-    startAt,
-  });
+  const overlap = await findOverlappingSession(firestore, { uid: learner.uid, startAt });
   if (overlap?.slotId === slot.id) return { sessionId: overlap.id, tutorId };
   if (slot.status === 'taken') throw new TutoringRefusalError('slot-taken');
 
-  const tutor = await readTutor(firestore, transaction, tutorId);
+  // The card is not locked, because every booking of this tutor rewrites its `nextSlots`.
+  const tutor = parseDocument(await getTutorReference(firestore, tutorId).get(), tutorSchema);
   const isOffered = slot.status === 'open' && startAt > now;
   if (!tutor || !isOffered || !(await hasTutorRole(firestore, transaction, tutorId))) {
     throw new TutoringRefusalError('slot-unavailable');

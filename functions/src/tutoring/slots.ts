@@ -45,8 +45,19 @@ export function createOpenSlot(
 }
 
 /**
+ * Locks each result of `query`, but not its range. That suffices while `transaction` has read the
+ * tutor's card, because every transaction that creates a slot also writes the card.
+ */
+async function readSlots(transaction: Transaction, query: Query): Promise<TutorSlot[]> {
+  const { docs } = await query.select().get();
+  if (docs.length === 0) return [];
+  const snapshots = await transaction.getAll(...docs.map(({ ref }) => ref));
+  return snapshots.flatMap((snapshot) => parseDocument(snapshot, tutorSlotSchema) ?? []);
+}
+
+/**
  * Makes the tutor's slots from `rangeStart` on match `startInstants`, except that a taken slot
- * always stays. It reads, so call it before the first write of `transaction`.
+ * always stays. Call it after `transaction` has read the card, and before its first write.
  * Returns the number of open slots in the range.
  */
 export async function reconcileSlots(
@@ -55,10 +66,10 @@ export async function reconcileSlots(
   range: { tutorId: string; rangeStart: number; startInstants: number[] },
 ): Promise<number> {
   const { tutorId, rangeStart, startInstants } = range;
-  const { docs } = await transaction.get(
+  const slots = await readSlots(
+    transaction,
     querySlots(firestore, tutorId).where('startAt', '>', rangeStart - SLOT_MS),
   );
-  const slots = docs.flatMap((snapshot) => parseDocument(snapshot, tutorSlotSchema) ?? []);
   const missingInstants = new Set(startInstants);
   let openSlotCount = 0;
 

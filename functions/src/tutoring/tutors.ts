@@ -31,7 +31,7 @@ function getProfileReference(firestore: Firestore, uid: string): DocumentReferen
   return firestore.collection('users').doc(uid);
 }
 
-export async function readTutor(
+async function readTutor(
   firestore: Firestore,
   transaction: Transaction,
   tutorId: string,
@@ -63,7 +63,8 @@ export async function refreshNextSlots(
   await firestore.runTransaction(async (transaction) => {
     const tutor = await readTutor(firestore, transaction, tutorId);
     if (!tutor) return;
-    const { docs } = await transaction.get(nextSlotsQuery);
+    // Every change of a slot is followed by a refresh, so only the card needs a lock.
+    const { docs } = await nextSlotsQuery.get();
     const nextSlots = docs.flatMap((snapshot) => parseDocument(snapshot, nextSlotSchema) ?? []);
     if (isDeepStrictEqual(nextSlots, tutor.nextSlots)) return;
     const nextFreeAt = nextSlots[0]?.startAt ?? null;
