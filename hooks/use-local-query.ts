@@ -1,5 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useAccount } from '@/contexts/account-context';
 import type { Account } from '@/services/account';
@@ -28,6 +33,12 @@ export function useLocalQuery<Data>(
     refetchInterval: refetchIntervalMs,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
+}
+
+/** Returns what `useLocalQuery` has cached under `key`, unless a write has followed. Loads nothing. */
+export function useCachedLocalData<Data>(key: unknown[]): Data | undefined {
+  const state = useQueryClient().getQueryState<Data>(['user', ...key]);
+  return state?.isInvalidated ? undefined : state?.data;
 }
 
 /** Loads content that depends on no user record, and again only after content is downloaded. */

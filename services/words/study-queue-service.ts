@@ -13,7 +13,7 @@ import { selectWordCards, type WordCard } from './word-cards';
 /** The most cards loaded at once, so that the work does not grow with the backlog. */
 export const QUEUE_PAGE_SIZE = 50;
 
-export interface DailyCounts extends BookProgress {
+interface DailyCounts extends BookProgress {
   isBookLocked: boolean;
   learnedTodayCount: number;
   newWordsLeft: number;
@@ -24,6 +24,10 @@ export interface QueuePage {
   cards: WordCard[];
   /** The length of the whole queue, of which `cards` is the start. */
   totalCount: number;
+}
+
+export interface DailyQueue extends DailyCounts, QueuePage {
+  roundStartedAt: number;
 }
 
 const DUE_WORDS = `
@@ -40,7 +44,7 @@ export function countWordsLearnedOn(reader: SqlReader, date: string): Promise<nu
 }
 
 /** Counts the reviews that fall due later than `after` and no later than `until`. */
-function countDueReviews(reader: SqlReader, after: number, until: number): Promise<number> {
+export function countDueReviews(reader: SqlReader, after: number, until: number): Promise<number> {
   return getNumber(reader, `SELECT count(*) FROM ${DUE_WORDS}`, { $after: after, $until: until });
 }
 
@@ -59,7 +63,7 @@ function listNewCards(reader: SqlReader, bookId: string, limit: number): Promise
   );
 }
 
-export async function getDailyCounts(account: Account): Promise<DailyCounts> {
+async function getDailyCounts(account: Account): Promise<DailyCounts> {
   const { clock, database } = account;
   const today = getToday(clock);
   const [plan, wallet, learnedTodayCount, dueReviewCount] = await Promise.all([
@@ -76,24 +80,29 @@ export async function getDailyCounts(account: Account): Promise<DailyCounts> {
 }
 
 /**
- * Returns the start of the daily queue: the reviews due at `roundStartedAt`, then today's new
- * words in book order, then the reviews that have fallen due since.
+ * Returns the start of the daily queue from the phone alone: the reviews due at `roundStartedAt`,
+ * then today's new words in book order, then the reviews that have fallen due since.
  */
-export async function loadDailyQueue(account: Account, roundStartedAt: number): Promise<QueuePage> {
+export async function getDailyQueue(account: Account, roundStartedAt: number): Promise<DailyQueue> {
   const { clock, database } = account;
-  const { book, isDownloaded, newWordsLeft, dueReviewCount } = await getDailyCounts(account);
-  if (!isDownloaded && newWordsLeft > 0) {
-    await loadWordList(account, book);
-    return loadDailyQueue(account, roundStartedAt);
-  }
-
+  const counts = await getDailyCounts(account);
   const groups = await Promise.all([
     listDueCards(database, 0, roundStartedAt),
-    listNewCards(database, book.id, newWordsLeft),
+    listNewCards(database, counts.book.id, counts.newWordsLeft),
     listDueCards(database, roundStartedAt, clock.now()),
   ]);
   return {
+    ...counts,
+    roundStartedAt,
     cards: groups.flat().slice(0, QUEUE_PAGE_SIZE),
-    totalCount: dueReviewCount + newWordsLeft,
+    totalCount: counts.dueReviewCount + counts.newWordsLeft,
   };
+}
+
+/** Like `getDailyQueue`, but downloads a missing word list once no stored card is left. */
+export async function loadDailyQueue(account: Account, roundStartedAt: number): Promise<QueuePage> {
+  const queue = await getDailyQueue(account, roundStartedAt);
+  if (queue.cards.length > 0 || queue.isDownloaded || queue.newWordsLeft === 0) return queue;
+  await loadWordList(account, queue.book);
+  return getDailyQueue(account, roundStartedAt);
 }

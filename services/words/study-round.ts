@@ -11,7 +11,12 @@ import { answerWord, undoAnswer } from './answer-service';
 import { createCheckIn } from './check-in-service';
 import { setWordsKnown } from './known-word-service';
 import { starWords, unstarWord } from './starred-word-service';
-import { loadDailyQueue, QUEUE_PAGE_SIZE, type QueuePage } from './study-queue-service';
+import {
+  type DailyQueue,
+  loadDailyQueue,
+  QUEUE_PAGE_SIZE,
+  type QueuePage,
+} from './study-queue-service';
 import { createTapGuard } from './tap-guard';
 import { listWordCards, type WordCard } from './word-cards';
 
@@ -30,7 +35,17 @@ export interface RoundState {
   error: AppError | null;
 }
 
-/** One pass through the daily queue, or through `wordIds` when they are given. */
+interface RoundOptions {
+  /** The words to study instead of the daily queue. */
+  wordIds?: string[];
+  /** Supplies the first cards, so that the round opens without a query. */
+  preloadedQueue?: DailyQueue;
+}
+
+/**
+ * One pass through the daily queue or a list of words. The tap handlers are bound properties, so
+ * that memoized buttons keep their props from card to card.
+ */
 export class StudyRound {
   readonly state = createStore<RoundState>(() => ({
     cards: [],
@@ -42,6 +57,7 @@ export class StudyRound {
     endedOn: null,
     error: null,
   }));
+  private readonly wordIds?: string[];
   private readonly startedAt: number;
   private readonly acceptTap: () => boolean;
   private latestLoadId = 0;
@@ -50,10 +66,14 @@ export class StudyRound {
 
   constructor(
     private readonly account: Account,
-    private readonly wordIds?: string[],
+    { wordIds, preloadedQueue }: RoundOptions,
   ) {
-    this.startedAt = account.clock.now();
+    this.wordIds = wordIds;
+    this.startedAt = preloadedQueue?.roundStartedAt ?? account.clock.now();
     this.acceptTap = createTapGuard(account.clock);
+    if (preloadedQueue) {
+      this.state.setState({ cards: preloadedQueue.cards, totalCount: preloadedQueue.totalCount });
+    }
   }
 
   /** Replaces the cards with what remains of the round. */
@@ -73,12 +93,12 @@ export class StudyRound {
     });
   }
 
-  revealCard(): void {
+  readonly revealCard = (): void => {
     this.state.setState({ isRevealed: true });
-  }
+  };
 
   /** Moves on at once; the database write follows. */
-  answerCard(grade: Grade): void {
+  readonly answerCard = (grade: Grade): void => {
     const { cards, isRevealed, isAnswered } = this.state.getState();
     const [card] = cards;
     if (!card || isAnswered || !this.acceptTap()) return;
@@ -93,13 +113,13 @@ export class StudyRound {
     const isCovered = card.progress !== null && !isRevealed;
     if (isCovered && grade !== 'know') this.state.setState({ isRevealed: true, isAnswered: true });
     else this.showNextCard();
-  }
+  };
 
   /**
    * Skips the current card as already known. In the daily queue this is not an answer: a review
    * shortens the round, and the book's next word replaces a new word.
    */
-  markCardKnown(): void {
+  readonly markCardKnown = (): void => {
     const { cards, isAnswered, answeredCount, totalCount } = this.state.getState();
     const [card] = cards;
     if (!card || isAnswered || !this.acceptTap()) return;
@@ -110,14 +130,14 @@ export class StudyRound {
     if (this.wordIds) this.state.setState({ answeredCount: answeredCount + 1 });
     else if (card.progress) this.state.setState({ totalCount: totalCount - 1 });
     this.showNextCard();
-  }
+  };
 
   /** Leaves a card that was shown after its answer. */
-  continueRound(): void {
+  readonly continueRound = (): void => {
     if (this.state.getState().isAnswered && this.acceptTap()) this.showNextCard();
-  }
+  };
 
-  undoLastAnswer(): void {
+  readonly undoLastAnswer = (): void => {
     const { cards, isAnswered, answeredCount, lastAnsweredCard } = this.state.getState();
     if (!lastAnsweredCard) return;
     const { account, lastAnswer } = this;
@@ -135,18 +155,21 @@ export class StudyRound {
       lastAnsweredCard: null,
       endedOn: null,
     });
-  }
+  };
 
-  toggleStar(): void {
-    const [card, ...laterCards] = this.state.getState().cards;
+  readonly toggleStar = (): void => {
+    const { cards, isAnswered } = this.state.getState();
+    const [card, ...laterCards] = cards;
     if (!card) return;
 
     const star = card.star ? null : { starredAt: this.account.clock.now(), sentence: null };
-    this.state.setState({ cards: [{ ...card, star }, ...laterCards] });
+    const toggledCard = { ...card, star };
+    this.state.setState({ cards: [toggledCard, ...laterCards] });
+    if (isAnswered) this.state.setState({ lastAnsweredCard: toggledCard });
     void this.reportFailure(() =>
       star ? starWords(this.account, [card.word.id]) : unstarWord(this.account, card.word.id),
     );
-  }
+  };
 
   /** Returns false, and loads the new day's queue, if the date changed after the round ended. */
   async checkIn(): Promise<boolean> {

@@ -9,7 +9,7 @@ export interface WordCard {
   /** Null for a word that has never been answered. */
   progress: WordProgress | null;
   star: UserRecord<'starredWords'> | null;
-  /** Marked "I know this already". */
+  /** Marked as already known. */
   isKnown: boolean;
 }
 

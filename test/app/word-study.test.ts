@@ -6,7 +6,7 @@ import { getToday } from '@/services/clock';
 import { adminFirestore } from '@/test/support/admin';
 import { expectUploaded, launchApp, launchAsLearner } from '@/test/support/app';
 import { TestDevice } from '@/test/support/device';
-import { createWordId, FIRST_HEADWORDS } from '@/test/support/learners';
+import { createProgress, createWordId, FIRST_HEADWORDS } from '@/test/support/learners';
 import {
   answerKnow,
   findCard,
@@ -41,6 +41,29 @@ describe('a round', () => {
     await findCard(app, 'library');
 
     expect(app.queryByText('图书馆')).toBeNull();
+  });
+
+  it('starts with a review that fell due while Home was open', async () => {
+    const nextReviewAt = Date.now() + minutesToMilliseconds(30);
+    const wordProgress = { [createWordId('library')]: createProgress({ nextReviewAt }) };
+    const app = await launchAsLearner({ records: { wordProgress } });
+    await app.findByLabelText('Reviews 0');
+
+    app.device.clock.advance(hoursToMilliseconds(1));
+    await app.pressButton('Start studying');
+
+    expect(await findCard(app, 'library')).toBeOnTheScreen();
+  });
+
+  it('keeps a star that was added after the answer when that answer is undone', async () => {
+    const app = await startRound(LIBRARY_DUE);
+    await app.pressButton(/^Forgot,/);
+    await app.pressButton('Add to My Words');
+    await app.pressButton('Next word');
+
+    await app.pressButton('Undo last answer');
+
+    expect(await app.findByRole('button', { name: 'Remove from My Words' })).toBeOnTheScreen();
   });
 
   it('shows the meaning of a covered card after Vague', async () => {
