@@ -1,4 +1,4 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { colors } from '@/constants/theme';
@@ -19,12 +19,11 @@ export interface AppTextProps extends TextProps {
 }
 
 function containsChinese(children: ReactNode): boolean {
-  return Children.toArray(children).some(
-    (child) => typeof child === 'string' && /[\u4e00-\u9fff]/.test(child),
-  );
+  if (Array.isArray(children)) return children.some(containsChinese);
+  return typeof children === 'string' && /[\u4e00-\u9fff]/.test(children);
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   face = TEXT_VARIANTS[variant].face,
   color = colors.text,
@@ -44,4 +43,4 @@ export function AppText({
       {...textProps}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { colors } from '@/constants/theme';
 
@@ -14,6 +14,10 @@ interface IconProps {
 }
 
 /** A decorative icon. The control around it carries the label. */
-export function Icon({ name, size = 20, color = colors.text }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = colors.text,
+}: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={color} aria-hidden />;
-}
+});

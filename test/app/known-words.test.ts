@@ -25,7 +25,7 @@ describe('the known mark', () => {
     await answerKnow(app, ['book', 'pencil', 'pen', 'ruler']);
 
     await findCard(app, 'desk');
-    expect(app.getByText('New 5 / 5')).toBeOnTheScreen();
+    expect(app.getByText('Words 5 / 5')).toBeOnTheScreen();
   });
 
   it('is undone on the study card, without keeping the replacement', async () => {
@@ -49,7 +49,7 @@ describe('the known mark', () => {
 
     await markCardKnown(app, 'library');
 
-    expect(await app.findByText('New 1 / 5')).toBeOnTheScreen();
+    expect(await app.findByText('Words 1 / 5')).toBeOnTheScreen();
   });
 
   it('moves on in a review of starred words', async () => {

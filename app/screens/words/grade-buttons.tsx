@@ -1,7 +1,7 @@
 import { millisecondsToHours, millisecondsToMinutes } from 'date-fns';
 import { selectionAsync } from 'expo-haptics';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -37,40 +37,59 @@ interface GradeButtonsProps {
   onGrade(grade: Grade): void;
 }
 
-export function GradeButtons({ progress, onGrade }: GradeButtonsProps): ReactElement {
+export const GradeButtons = memo(function GradeButtons({
+  progress,
+  onGrade,
+}: GradeButtonsProps): ReactElement {
   const { t } = useTranslation();
   const now = useDependencies().clock.now();
 
   return (
     <Row gap="sm" style={styles.row}>
-      {GRADES.map(({ grade, tone }) => {
-        const label = t(`words.grades.${grade}`);
-        const interval = describeInterval(t, scheduleAnswer(progress, grade, now), now);
-        const handlePress = (): void => {
-          onGrade(grade);
-          void selectionAsync();
-        };
-        return (
-          <Touchable
-            key={grade}
-            aria-label={`${label}, ${interval}`}
-            onPress={handlePress}
-            style={styles.button}
-          >
-            <Gradient tone={tone} style={styles.fill}>
-              <AppText variant="subheading" color={colors.textOnBright} isCentered>
-                {label}
-              </AppText>
-              <AppText variant="tag" color={colors.textOnBright} isCentered>
-                {interval}
-              </AppText>
-            </Gradient>
-          </Touchable>
-        );
-      })}
+      {GRADES.map(({ grade, tone }) => (
+        <GradeButton
+          key={grade}
+          grade={grade}
+          tone={tone}
+          interval={describeInterval(t, scheduleAnswer(progress, grade, now), now)}
+          onGrade={onGrade}
+        />
+      ))}
     </Row>
   );
+});
+
+interface GradeButtonProps {
+  grade: Grade;
+  tone: Tone;
+  interval: string;
+  onGrade(grade: Grade): void;
 }
+
+const GradeButton = memo(function GradeButton({
+  grade,
+  tone,
+  interval,
+  onGrade,
+}: GradeButtonProps): ReactElement {
+  const label = useTranslation().t(`words.grades.${grade}`);
+  const handlePress = (): void => {
+    onGrade(grade);
+    void selectionAsync();
+  };
+  return (
+    <Touchable aria-label={`${label}, ${interval}`} onPress={handlePress} style={styles.button}>
+      <Gradient tone={tone} style={styles.fill}>
+        <AppText variant="subheading" color={colors.textOnBright} isCentered>
+          {label}
+        </AppText>
+        <AppText variant="tag" color={colors.textOnBright} isCentered>
+          {interval}
+        </AppText>
+      </Gradient>
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -44,22 +44,12 @@ export function StudyCard({
 
   return (
     <Card style={styles.card}>
-      <Row gap="xs" style={styles.topRow}>
-        <Tag
-          label={t(progress ? 'words.reviewWord' : 'words.newWord')}
-          color={progress ? colors.accent : colors.warning}
-        />
-        <Spacer />
-        {onMarkKnown && (
-          <Button
-            variant="text"
-            label={t('vocabulary.known.mark')}
-            onPress={onMarkKnown}
-            style={styles.knownButton}
-          />
-        )}
-        <StarButton isStarred={card.star !== null} onPress={onToggleStar} />
-      </Row>
+      <CardActions
+        isReview={progress !== null}
+        isStarred={card.star !== null}
+        onToggleStar={onToggleStar}
+        onMarkKnown={onMarkKnown}
+      />
       <Column isCentered style={{ minHeight: height * FRONT_HEIGHT_RATIO }}>
         <Headword text={word.headword} />
         <PhoneticButton word={word} pronunciation={pronunciation} />
@@ -81,6 +71,38 @@ export function StudyCard({
     </Card>
   );
 }
+
+interface CardActionsProps extends Pick<StudyCardProps, 'onToggleStar' | 'onMarkKnown'> {
+  isReview: boolean;
+  isStarred: boolean;
+}
+
+const CardActions = memo(function CardActions({
+  isReview,
+  isStarred,
+  onToggleStar,
+  onMarkKnown,
+}: CardActionsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xs" style={styles.topRow}>
+      <Tag
+        label={t(isReview ? 'words.reviewWord' : 'words.newWord')}
+        color={isReview ? colors.accent : colors.warning}
+      />
+      <Spacer />
+      {onMarkKnown && (
+        <Button
+          variant="text"
+          label={t('vocabulary.known.mark')}
+          onPress={onMarkKnown}
+          style={styles.knownButton}
+        />
+      )}
+      <StarButton isStarred={isStarred} onPress={onToggleStar} />
+    </Row>
+  );
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: spacing.gutter, paddingTop: spacing.md, borderRadius: radii.sheet },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -110,7 +110,7 @@ export function HighlightedSentence({
   );
 }
 
-export function MemoryStage({ stage }: { stage: number }): ReactElement {
+export const MemoryStage = memo(function MemoryStage({ stage }: { stage: number }): ReactElement {
   const { t } = useTranslation();
   return (
     <Row gap="sm" accessible aria-label={t('words.stageOf', { stage, total: FINAL_STAGE })}>
@@ -124,7 +124,7 @@ export function MemoryStage({ stage }: { stage: number }): ReactElement {
       </Row>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   phoneticButton: {

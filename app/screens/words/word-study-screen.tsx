@@ -44,15 +44,13 @@ function RoundHeader({ state, round }: RoundProps): ReactElement {
   const { t } = useTranslation();
   const { answeredCount, totalCount, isAnswered } = state;
   const [card] = state.cards;
-  const kind = t(card?.progress ? 'words.reviewWord' : 'words.newWord');
+  const kind = t('words.title');
   const position = isAnswered ? answeredCount : answeredCount + 1;
 
   return (
     <ProgressHeader
       tone="words"
-      title={
-        card ? t('words.roundProgress', { kind, position, total: totalCount }) : t('words.title')
-      }
+      title={card ? t('words.roundProgress', { kind, position, total: totalCount }) : kind}
       value={answeredCount}
       max={totalCount}
       action={
@@ -60,7 +58,7 @@ function RoundHeader({ state, round }: RoundProps): ReactElement {
           icon="arrow-undo"
           label={t('words.undoAnswer')}
           isDisabled={state.lastAnsweredCard === null}
-          onPress={() => round.undoLastAnswer()}
+          onPress={round.undoLastAnswer}
         />
       }
     />
@@ -75,9 +73,9 @@ function RoundBody({ state, round, isDaily }: RoundProps & { isDaily: boolean })
       <StudyCard
         card={card}
         isCovered={card.progress !== null && !state.isRevealed}
-        onReveal={() => round.revealCard()}
-        onToggleStar={() => round.toggleStar()}
-        onMarkKnown={card.isKnown || state.isAnswered ? undefined : () => round.markCardKnown()}
+        onReveal={round.revealCard}
+        onToggleStar={round.toggleStar}
+        onMarkKnown={card.isKnown || state.isAnswered ? undefined : round.markCardKnown}
       />
     );
   }
@@ -93,7 +91,6 @@ function RoundActions({ state, round }: RoundProps): ReactElement | null {
   const { t } = useTranslation();
   const [card] = state.cards;
   if (!card || state.error) return null;
-  if (state.isAnswered)
-    return <Button label={t('words.nextCard')} onPress={() => round.continueRound()} />;
-  return <GradeButtons progress={card.progress} onGrade={(grade) => round.answerCard(grade)} />;
+  if (state.isAnswered) return <Button label={t('words.nextCard')} onPress={round.continueRound} />;
+  return <GradeButtons progress={card.progress} onGrade={round.answerCard} />;
 }
