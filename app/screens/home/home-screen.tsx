@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
+import { useNextSession } from '@/hooks/booking/use-next-session';
 import { useRefreshBySync } from '@/hooks/use-sync-status';
-import { useDailyStatus } from '@/hooks/words/use-daily-status';
+import { type DailyStatus, useDailyStatus } from '@/hooks/words/use-daily-status';
 
-import { NextSessionCard } from '../booking/next-session-card';
+import { SessionCard } from '../booking/session-card';
 import { OfflineNotice } from '../offline-notice';
 import { PracticeSuggestion } from '../plan/practice-suggestion';
 import { TodayCard } from '../words/today-card';
@@ -16,17 +17,33 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen onRefresh={useRefreshBySync()}>
       <QueryView query={useDailyStatus()} skeletonHeights={[64, 184, 76, 76, 76]}>
-        {(status) => (
-          <>
-            <Greeting status={status} />
-            <OfflineNotice />
-            <TodayCard status={status} />
-            <NextSessionCard />
-            <PracticeSuggestion />
-            <ModuleTiles status={status} />
-          </>
-        )}
+        {(status) => <HomeContent status={status} />}
       </QueryView>
     </Screen>
+  );
+}
+
+const HomeContent = memo(function HomeContent({ status }: { status: DailyStatus }): ReactElement {
+  // Today's card can be tapped while the rest still renders in the background.
+  const isRestShown = useDeferredValue(true, false);
+  return (
+    <>
+      <Greeting status={status} />
+      <OfflineNotice />
+      <TodayCard status={status} />
+      {isRestShown && <Destinations status={status} />}
+    </>
+  );
+});
+
+/** A booked session takes the suggestion's row, so that the tiles stay put when it arrives. */
+function Destinations({ status }: { status: DailyStatus }): ReactElement {
+  const session = useNextSession();
+  return (
+    <>
+      {session ? <SessionCard session={session} /> : <PracticeSuggestion />}
+      <ModuleTiles status={status} />
+      {session && <PracticeSuggestion />}
+    </>
   );
 }
