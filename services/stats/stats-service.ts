@@ -1,8 +1,9 @@
-import { addDays, startOfDay } from 'date-fns';
+import { addDays, endOfDay } from 'date-fns';
 
 import { calculateStreak } from '@/domain/check-in';
 import { addLocalDays, listWeekDates } from '@/domain/local-date';
 import { FINAL_STAGE } from '@/domain/review';
+import type { WordProgress } from '@/domain/user-collections';
 
 import type { Account } from '../account';
 import { getToday } from '../clock';
@@ -10,6 +11,7 @@ import type { SqlReader } from '../database/database';
 import { getScoreSummary } from '../exercises/score-service';
 import { sumStudyMinutes } from '../study-log-service';
 import { listCheckInDates } from '../words/check-in-service';
+import { countDueReviews } from '../words/study-queue-service';
 
 export const HISTORY_DAY_COUNT = 30;
 const FORECAST_DAY_COUNT = 7;
@@ -57,56 +59,33 @@ async function listDailyMinutes(reader: SqlReader, today: string): Promise<Daily
   });
 }
 
-/**
- * Counts the progress rows that meet `filter` and each of `conditions`, in one table scan.
- * `NOT isDeleted` keeps SQLite off the partial indexes, whose lookup per row is 2 to 3 times slower.
- */
-async function countProgressRows(
-  reader: SqlReader,
-  conditions: string[],
-  filter: string = 'true',
-): Promise<number[]> {
-  const counts = conditions.map((condition) => `count(*) FILTER (WHERE ${condition})`);
-  const [row] = await reader.getAll<{ counts: string }>(
-    `SELECT json_array(${counts.join(', ')}) AS counts FROM wordProgress WHERE NOT isDeleted AND ${filter}`,
-  );
-  return JSON.parse(row?.counts ?? '[]');
-}
-
 async function countWords(reader: SqlReader): Promise<WordCounts> {
-  const stageConditions = Array.from(
-    { length: FINAL_STAGE + 1 },
-    (_, stage) => `stage = ${stage} AND status != 'mastered'`,
+  const groups = await reader.getAll<Pick<WordProgress, 'status' | 'stage'> & { count: number }>(
+    'SELECT status, stage, count(*) AS count FROM wordProgress WHERE isDeleted = 0 GROUP BY status, stage',
   );
-  const [learnedCount = 0, masteredCount = 0, ...stageCounts] = await countProgressRows(reader, [
-    'true',
-    "status = 'mastered'",
-    ...stageConditions,
-  ]);
-  return { learnedCount, masteredCount, stageCounts };
+  const counts: WordCounts = {
+    learnedCount: 0,
+    masteredCount: 0,
+    stageCounts: Array.from({ length: FINAL_STAGE + 1 }, () => 0),
+  };
+  for (const { status, stage, count } of groups) {
+    counts.learnedCount += count;
+    if (status === 'mastered') counts.masteredCount += count;
+    else counts.stageCounts[stage] = (counts.stageCounts[stage] ?? 0) + count;
+  }
+  return counts;
 }
 
-/** Like the daily queue, this skips already-known words and ids without a dictionary entry. */
-async function listDueReviews(
-  { clock, database }: StatsSource,
-  today: string,
-): Promise<DailyValue[]> {
-  const midnight = startOfDay(clock.toDate(clock.now()));
-  const getDayEnd = (dayOffset: number): number => addDays(midnight, dayOffset + 1).getTime();
-  const runningCounts = await countProgressRows(
-    database,
-    Array.from(
-      { length: FORECAST_DAY_COUNT },
-      (_, dayOffset) => `nextReviewAt < ${getDayEnd(dayOffset)}`,
-    ),
-    `nextReviewAt < ${getDayEnd(FORECAST_DAY_COUNT - 1)}
-     AND id NOT IN (SELECT id FROM knownWords WHERE isDeleted = 0)
-     AND EXISTS (SELECT 1 FROM words WHERE words.id = wordProgress.id)`,
+function listDueReviews({ clock, database }: StatsSource, today: string): Promise<DailyValue[]> {
+  const now = clock.toDate(clock.now());
+  const getDayEnd = (dayOffset: number): number => endOfDay(addDays(now, dayOffset)).getTime();
+  return Promise.all(
+    Array.from({ length: FORECAST_DAY_COUNT }, async (_, dayOffset) => {
+      const after = dayOffset === 0 ? 0 : getDayEnd(dayOffset - 1);
+      const value = await countDueReviews(database, after, getDayEnd(dayOffset));
+      return { date: addLocalDays(today, dayOffset), value };
+    }),
   );
-  return runningCounts.map((count, dayOffset) => ({
-    date: addLocalDays(today, dayOffset),
-    value: count - (runningCounts[dayOffset - 1] ?? 0),
-  }));
 }
 
 /** Sums the minutes from Monday to today. */
