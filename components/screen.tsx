@@ -1,6 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useRef,
+} from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,6 +30,9 @@ interface ScreenProps {
 
 const BACKGROUND = [colors.backgroundTop, colors.backgroundBottom] as const;
 
+/** How far a scrolling child may extend below the screen's content, under the home indicator. */
+export const ScrollOverhangContext = createContext(0);
+
 /** The frame of every screen: background, safe areas, gutters and keyboard avoidance. */
 export function Screen({
   header,
@@ -40,6 +50,7 @@ export function Screen({
     paddingTop: insets.top + spacing.md,
     paddingBottom: hasTabBar ? 0 : insets.bottom,
   };
+  const overhang = footer ? 0 : safeArea.paddingBottom;
   const scrollRef = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -56,16 +67,19 @@ export function Screen({
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            style={{ marginBottom: -overhang }}
             contentContainerStyle={[
               styles.content,
               styles.scrollContent,
-              !footer && styles.contentEnd,
+              !footer && { paddingBottom: overhang + spacing.xxl },
             ]}
           >
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.content, styles.fill]}>{children}</View>
+          <View style={[styles.content, styles.fill]}>
+            <ScrollOverhangContext value={overhang}>{children}</ScrollOverhangContext>
+          </View>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
@@ -78,6 +92,5 @@ const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
   scrollContent: { flexGrow: 1 },
-  contentEnd: { paddingBottom: spacing.xxl },
   footer: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
 });
