@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
 import type { OpenDialog } from '@/contexts/overlay-context';
@@ -19,6 +19,8 @@ export function Dialog({
   onAnswer,
 }: OpenDialog): ReactElement {
   const { t } = useTranslation();
+  // An open keyboard would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <ScrollView aria-modal style={styles.scrim} contentContainerStyle={styles.frame}>
       <Column role="alertdialog" aria-label={title} style={styles.dialog}>

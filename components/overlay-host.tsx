@@ -11,7 +11,7 @@ import { Toast } from './toast';
  * cannot dismiss two stacked windows at once.
  */
 export function OverlayHost({ isInSheet = false }: { isInSheet?: boolean }): ReactElement | null {
-  const { dialog, toast, sheetCount } = useOverlayState();
+  const { dialog, toast, toastId, sheetCount } = useOverlayState();
   const { hideToast } = useOverlays();
   if (sheetCount > 0 && !isInSheet) return null;
 
@@ -23,7 +23,7 @@ export function OverlayHost({ isInSheet = false }: { isInSheet?: boolean }): Rea
           <Dialog {...dialog} />
         </ModalWindow>
       )}
-      {toast && <Toast key={toast.text} {...toast} onHide={hideToast} />}
+      {toast && <Toast key={toastId} {...toast} onHide={hideToast} />}
     </>
   );
 }

@@ -25,6 +25,8 @@ export interface ToastMessage {
 interface OverlayState {
   dialog: OpenDialog | null;
   toast: ToastMessage | null;
+  /** Tells a toast from an earlier one with the same text. */
+  toastId: number;
   sheetCount: number;
 }
 
@@ -39,7 +41,12 @@ export interface Overlays {
 }
 
 export function createOverlays(): Overlays {
-  const store = createStore<OverlayState>(() => ({ dialog: null, toast: null, sheetCount: 0 }));
+  const store = createStore<OverlayState>(() => ({
+    dialog: null,
+    toast: null,
+    toastId: 0,
+    sheetCount: 0,
+  }));
   return {
     store,
     showDialog: (options) =>
@@ -51,7 +58,7 @@ export function createOverlays(): Overlays {
         };
         store.setState({ dialog: { ...options, onAnswer } });
       }),
-    showToast: (toast) => store.setState({ toast }),
+    showToast: (toast) => store.setState(({ toastId }) => ({ toast, toastId: toastId + 1 })),
     hideToast: () => store.setState({ toast: null }),
     registerSheet() {
       store.setState(({ sheetCount }) => ({ sheetCount: sheetCount + 1 }));
