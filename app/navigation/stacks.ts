@@ -9,7 +9,6 @@ import { liveScreens } from '../screens/live/screens';
 import { planScreens } from '../screens/plan/screens';
 import { renderReminderLayout } from '../screens/reminders/reminder-layout';
 import { scenarioScreens } from '../screens/scenarios/screens';
-import { settingsScreens } from '../screens/settings/screens';
 import { signInScreens } from '../screens/sign-in/screens';
 import { storeScreens } from '../screens/store/screens';
 import { teachingScreens } from '../screens/teaching/screens';
@@ -38,7 +37,6 @@ export const LearnerStack = createNativeStackNavigator({
     ...bookingScreens,
     ...storeScreens,
     ...planScreens,
-    ...settingsScreens,
     ...SCREENS_OF_BOTH_ROLES,
   },
 });
