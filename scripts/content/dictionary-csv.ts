@@ -63,9 +63,8 @@ function isHeaderRow(cells: string[]): boolean {
   return cells.some((cell) => matchColumn(cell) === 'headword');
 }
 
-/** Parses `text` with the delimiter that yields a header row, or returns null when none does. */
-function parseTable(text: string): Papa.ParseResult<string[]> | null {
-  const csv = text.replace(/\r\n?/g, '\n');
+/** Parses `csv` with the delimiter that yields a header row, or returns null when none does. */
+function parseTable(csv: string): Papa.ParseResult<string[]> | null {
   const delimiter = DELIMITERS.find((candidate) =>
     Papa.parse<string[]>(csv, { delimiter: candidate, preview: MAX_HEADER_ROW }).data.some(
       isHeaderRow,

@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
+import { normalizeSearchText } from '@/domain/text';
+
 import type { ListeningSource } from './exercise-schemas';
 import { hashContent } from './ids';
 
@@ -43,12 +45,13 @@ export function createSpeechScript({ level, transcript }: ListeningSource): Spee
   const pace = PACE_BY_LEVEL[level - 1];
   if (!pace) throw new RangeError(`level must be from 1 to 4, received ${level}`);
 
-  const speakers = [...new Set(transcript.map((line) => line.speaker))];
-  const lines = transcript.map(({ speaker, en }) => {
+  const speakers = [...new Set(transcript.map((line) => normalizeSearchText(line.speaker)))];
+  const lines = transcript.map((line) => {
+    const speaker = normalizeSearchText(line.speaker);
     const alternatingGender = speakers.indexOf(speaker) % 2 === 0 ? 'female' : 'male';
     const voice = VOICES[speaker === 'female' || speaker === 'male' ? speaker : alternatingGender];
     const ratePercent = Math.round((pace.wordsPerMinute / voice.wordsPerMinute) * 100);
-    return { voice: voice.name, ratePercent, text: en };
+    return { voice: voice.name, ratePercent, text: line.en };
   });
   return { pauseSec: pace.pauseSec, lines };
 }

@@ -63,14 +63,19 @@ export function readLimitedFile(
   return { bytes: readFileSync(filePath) };
 }
 
-/** Returns the text of a UTF-8 `file`, without a BOM. Reports any other file and returns null. */
+/** Drops a BOM, unifies line endings, and replaces the no-break spaces of copied text. */
+function decodeText(bytes: Buffer): string {
+  return new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ');
+}
+
+/** Returns the text of a UTF-8 `file`. Reports any other file and returns null. */
 export function readSourceText(
   source: Source,
   file: string,
   format: { maxByteCount: number; encodingName: string },
 ): string | null {
   const result = readLimitedFile(path.join(source.directory, file), format.maxByteCount);
-  if ('bytes' in result && isUtf8(result.bytes)) return new TextDecoder().decode(result.bytes);
+  if ('bytes' in result && isUtf8(result.bytes)) return decodeText(result.bytes);
 
   const message =
     'message' in result

@@ -7,6 +7,7 @@ import {
   type Scenario,
   type TopicCardSet,
 } from '@/domain/content/speaking';
+import { normalizeSearchText } from '@/domain/text';
 
 import { labelSchema, paragraphSchema, textListSchema, withFallback } from './field-schemas';
 import { createItemId } from './ids';
@@ -42,7 +43,7 @@ export function readScenarios(source: Source): Omit<Scenario, 'publishedAt'>[] {
   return readYamlItems(source, 'scenarios', scenarioSourceSchema).map(({ name, fields }) => ({
     id: createItemId('scenarios', name),
     ...fields,
-    situation: fields.situation ?? fields.title,
+    situation: normalizeSearchText(fields.situation ?? fields.title),
   }));
 }
 

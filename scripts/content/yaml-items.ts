@@ -9,6 +9,12 @@ import { BYTES_PER_MB, listSourceFiles, readSourceText, type Source } from './so
 /** The limit keeps an item within Firestore's 1 MiB for a document. */
 const YAML_FORMAT = { maxByteCount: 0.5 * BYTES_PER_MB, encodingName: 'UTF-8' };
 
+/** Common mistakes that the parser reports only as "Implicit keys need to be on a single line". */
+const SYNTAX_HINTS = [
+  { pattern: /^```/, message: 'remove the Markdown code fence' },
+  { pattern: /^[\s-]*\w+(?:：|:\S)/, message: 'follow the field name with an ASCII colon and a space' },
+];
+
 /** One YAML file that matches its schema. */
 export interface SourceItem<T> {
   /** The file name without its extension, from which the item's id derives. */
@@ -49,7 +55,10 @@ function readYamlItem<T>(source: Source, file: string, schema: z.ZodType<T>): So
   // The errors after the first are usually its consequences.
   const [syntaxError] = document.errors;
   if (syntaxError) {
-    reportAtOffset(syntaxError.pos[0], '', `invalid YAML: ${syntaxError.message}`);
+    const [offset] = syntaxError.pos;
+    const line = text.split('\n')[lineCounter.linePos(offset).line - 1] ?? '';
+    const cause = SYNTAX_HINTS.find(({ pattern }) => pattern.test(line))?.message;
+    reportAtOffset(offset, '', `invalid YAML: ${cause ?? syntaxError.message}`);
     return null;
   }
 

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { stringify } from 'yaml';
 
 import {
   createBook,
@@ -58,6 +59,8 @@ describe('a content directory', () => {
 
   it.each([
     ['reading/a.yaml', 'title: A\n  level: [1', 'invalid YAML'],
+    ['reading/a.yaml', '```yaml\ntitle: A\n```', 'remove the Markdown code fence'],
+    ['reading/a.yaml', 'title: A\nlevel：1\nyear: 2019', 'line 2: invalid YAML: follow the field name'],
     ['reading/a.yaml', 'title: *star', 'quote a value that starts with "*"'],
     ['reading/a.yaml', '', 'must be a mapping of fields'],
     ['reading/a.yaml', { ...READING, isPastPaper: true }, 'source: is required when isPastPaper'],
@@ -116,6 +119,17 @@ describe('an exercise', () => {
     ]);
   });
 
+  it.each([
+    ['CR line endings', '\n', '\r'],
+    ['no-break spaces', ' ', '\u00a0'],
+  ])('is read from a file with %s', (_title, character, replacement) => {
+    const text = stringify(READING).replaceAll(character, replacement);
+
+    expect(loadFiles({ 'reading/a.yaml': text }).exercises).toMatchObject([
+      { questionSet: { passage: 'Wrens sang.' } },
+    ]);
+  });
+
   it('accepts null for its optional fields', () => {
     const { exercises } = loadFiles({
       'reading/a.yaml': { ...READING, kind: 'reading', edition: null, year: null, audioUrl: null },
@@ -153,4 +167,10 @@ it('reads a scenario without a situation or topic', () => {
   expect(loadFiles({ 'scenarios/a.yaml': SCENARIO }).scenarios).toMatchObject([
     { situation: '问路', topic: 'daily' },
   ]);
+});
+
+it("ignores the case of a scenario's situation", () => {
+  const { scenarios } = loadFiles({ 'scenarios/a.yaml': { ...SCENARIO, situation: 'Airport' } });
+
+  expect(scenarios).toMatchObject([{ situation: 'airport' }]);
 });
