@@ -7,7 +7,9 @@ import { AppText } from './app-text';
 import { Button, type ButtonProps } from './button';
 import { Gradient } from './gradient';
 import { Icon, type IconName } from './icon';
+import { IconBadge } from './icon-badge';
 import { Column } from './layout';
+import { useIsShortScreen } from './use-screen-size';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -27,15 +29,14 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
+  const isShort = useIsShortScreen();
   return (
-    <Column gap="sm" isCentered style={styles.container}>
-      <View style={styles.picture}>
-        <View style={[styles.card, styles.backCard, styles.leftCard]} />
-        <View style={[styles.card, styles.backCard, styles.rightCard]} />
-        <Gradient tone={tone} style={[styles.card, styles.frontCard]}>
-          <Icon name={icon} size={48} />
-        </Gradient>
-      </View>
+    <Column gap="sm" isCentered style={[styles.container, !isShort && styles.padded]}>
+      {isShort ? (
+        <IconBadge icon={icon} tone={tone} size={56} />
+      ) : (
+        <CardFan icon={icon} tone={tone} />
+      )}
       <AppText role="heading" variant="heading" isCentered>
         {title}
       </AppText>
@@ -48,8 +49,21 @@ export function EmptyState({
   );
 }
 
+function CardFan({ icon, tone }: Pick<EmptyStateProps, 'icon' | 'tone'>): ReactElement {
+  return (
+    <View style={styles.picture}>
+      <View style={[styles.card, styles.backCard, styles.leftCard]} />
+      <View style={[styles.card, styles.backCard, styles.rightCard]} />
+      <Gradient tone={tone} style={[styles.card, styles.frontCard]}>
+        <Icon name={icon} size={48} />
+      </Gradient>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.xl },
+  container: { flexGrow: 1, paddingHorizontal: spacing.md },
+  padded: { paddingVertical: spacing.xl },
   picture: { marginBottom: spacing.xl },
   card: { width: 96, height: 120, borderRadius: radii.card },
   frontCard: { alignItems: 'center', justifyContent: 'center' },

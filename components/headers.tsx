@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes, type Tone } from '@/constants/theme';
+import { colors, sizes, spacing, type Tone } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import type { IconName } from './icon';
@@ -11,6 +11,7 @@ import { IconBadge } from './icon-badge';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 import { ProgressBar } from './progress-bar';
+import { useIsNarrowScreen } from './use-screen-size';
 
 interface HeaderProps {
   title: string;
@@ -77,11 +78,12 @@ export function BadgeHeader({
   tone,
   action,
 }: BadgeHeaderProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   return (
     <Row>
-      <IconBadge icon={icon} tone={tone} size={56} />
+      <IconBadge icon={icon} tone={tone} size={isNarrow ? 44 : 56} />
       <View style={styles.title}>
-        <AppText role="heading" variant="title" numberOfLines={1}>
+        <AppText role="heading" variant={isNarrow ? 'heading' : 'title'}>
           {title}
         </AppText>
         <AppText variant="caption" color={colors.textSecondary}>
@@ -104,5 +106,5 @@ export function SectionHeading({ title }: { title: string }): ReactElement {
 const styles = StyleSheet.create({
   title: { flex: 1 },
   action: { minWidth: sizes.touchTarget, alignItems: 'flex-end' },
-  section: { marginTop: 8 },
+  section: { marginTop: spacing.sm },
 });

@@ -59,8 +59,6 @@ export const shadows = {
 
 export const motion = {
   fadeInMs: 300,
-  fadeOutMs: 200,
   staggerMs: 60,
   pressScale: 0.96,
-  spring: { tension: 50, friction: 7 },
 } as const;
