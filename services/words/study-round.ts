@@ -175,6 +175,7 @@ export class StudyRound {
   async checkIn(): Promise<boolean> {
     const today = getToday(this.account.clock);
     if (this.state.getState().endedOn !== today) {
+      this.state.setState({ answeredCount: 0, lastAnsweredCard: null });
       await this.loadCards();
       return false;
     }

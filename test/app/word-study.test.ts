@@ -114,6 +114,18 @@ describe('a round', () => {
     await app.pressButton('Check in');
 
     expect(await findCard(app, 'desk')).toBeOnTheScreen();
+    expect(await app.findByText(/^It's a new day/)).toBeOnTheScreen();
+  });
+
+  it('counts from 1 again when it continues into a new day', async () => {
+    const app = await startRound();
+    await answerKnow(app, FIRST_HEADWORDS.slice(0, 5));
+    await app.findByRole('button', { name: 'Check in' });
+
+    app.device.clock.advance(hoursToMilliseconds(24));
+    await app.pressButton('Check in');
+
+    expect(await app.findByText('Words 1 / 10')).toBeOnTheScreen();
   });
 
   it('leaves Home in the stack when it is closed during the check-in write', async () => {
