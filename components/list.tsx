@@ -6,6 +6,9 @@ import { spacing } from '@/constants/theme';
 import { ScrollOverhangContext } from './screen';
 import { useRefreshControl } from './use-refresh-control';
 
+/** The default of 21 screens keeps the JavaScript thread busy for seconds after a list opens. */
+const RENDERED_SCREEN_COUNT = 7;
+
 interface ListProps<Item> extends Omit<FlatListProps<Item>, 'onRefresh'> {
   onRefresh?(): Promise<unknown>;
 }
@@ -17,6 +20,7 @@ export function List<Item>({ onRefresh, ...listProps }: ListProps<Item>): ReactE
     <View style={[styles.frame, { marginBottom: -overhang }]}>
       <FlatList
         keyboardShouldPersistTaps="handled"
+        windowSize={RENDERED_SCREEN_COUNT}
         keyboardDismissMode="on-drag"
         refreshControl={useRefreshControl(onRefresh)}
         contentContainerStyle={[styles.content, { paddingBottom: overhang + spacing.xxl }]}

@@ -1,5 +1,6 @@
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement } from 'react';
 
+import { Deferred } from '@/components/deferred';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { useNextSession } from '@/hooks/booking/use-next-session';
@@ -24,14 +25,14 @@ export function HomeScreen(): ReactElement {
 }
 
 const HomeContent = memo(function HomeContent({ status }: { status: DailyStatus }): ReactElement {
-  // Today's card can be tapped while the rest still renders in the background.
-  const isRestShown = useDeferredValue(true, false);
   return (
     <>
       <Greeting status={status} />
       <OfflineNotice />
       <TodayCard status={status} />
-      {isRestShown && <Destinations status={status} />}
+      <Deferred>
+        <Destinations status={status} />
+      </Deferred>
     </>
   );
 });
