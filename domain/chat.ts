@@ -18,3 +18,18 @@ export const chatMessageSchema = z.object({
   sentAt: timestampSchema,
 });
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
+
+const outgoingMessageSchema = chatMessageSchema.pick({ id: true, body: true });
+export type OutgoingMessage = z.infer<typeof outgoingMessageSchema>;
+
+/** What one participant's phone keeps of a chat across a restart. */
+export const chatDraftSchema = z.object({
+  sessionId: z.string(),
+  /** The text in the message field. */
+  text: z.string(),
+  /** Sent messages that the server may not have, oldest first. */
+  outbox: z.array(outgoingMessageSchema),
+  /** How many of the other participant's messages have been read. */
+  readCount: z.int(),
+});
+export type ChatDraft = z.infer<typeof chatDraftSchema>;

@@ -35,6 +35,15 @@ export const tutorProfileSchema = z.object({
 });
 export type TutorProfile = z.infer<typeof tutorProfileSchema>;
 
+export const tutorHoursSchema = tutorProfileSchema.pick({ weeklySlots: true, daysOff: true });
+export type TutorHours = z.infer<typeof tutorHoursSchema>;
+
+/** An unsaved card. Its text and topics may be missing or over their limits. */
+export const cardDraftSchema = tutorProfileSchema
+  .pick({ accent: true, timeZone: true })
+  .extend({ name: z.string(), bio: z.string(), topics: z.array(topicSchema) });
+export type CardDraft = z.infer<typeof cardDraftSchema>;
+
 export const nextSlotSchema = z.object({ id: z.string(), startAt: z.number() });
 export type NextSlot = z.infer<typeof nextSlotSchema>;
 

@@ -1,5 +1,5 @@
 import { addLocalDays } from './local-date';
-import { SLOT_MINUTES, type TutorProfile, type WeeklySlot } from './tutor';
+import { SLOT_MINUTES, type TutorHours, type WeeklySlot } from './tutor';
 
 const MINUTES_PER_HOUR = 60;
 const SLOTS_PER_DAY = (24 * MINUTES_PER_HOUR) / SLOT_MINUTES;
@@ -8,8 +8,6 @@ const MAX_DATE_LAG_DAYS = 2;
 
 /** 1 is Monday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-
-export type TutorHours = Pick<TutorProfile, 'weeklySlots' | 'daysOff'>;
 
 /** Wall-clock `HH:mm`. `endTime` is exclusive, and is `24:00` at the end of the day. */
 export interface TimeRange {

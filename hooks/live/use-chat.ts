@@ -1,11 +1,18 @@
 import { useState } from 'react';
 
 import { useAccount } from '@/contexts/account-context';
-import { type ChatMessage, messageBodySchema } from '@/domain/chat';
+import {
+  type ChatDraft,
+  type ChatMessage,
+  messageBodySchema,
+  type OutgoingMessage,
+} from '@/domain/chat';
 import type { QueryState } from '@/domain/query-state';
-import { type OutgoingMessage, sendMessage } from '@/services/tutoring/chat-service';
+import { sendMessage } from '@/services/tutoring/chat-service';
+import { CHAT_DRAFT } from '@/services/tutoring/draft-service';
 
 import { useLastData } from '../use-last-data';
+import { useDraftSaver, useStoredDraft } from '../use-stored-draft';
 import { useMessages } from './use-messages';
 
 export interface PendingMessage extends OutgoingMessage {
@@ -19,53 +26,72 @@ export interface Chat {
   unreadMessages: ChatMessage[];
   isOpen: boolean;
   setOpen(isOpen: boolean): void;
-  /** Outlives the panel, so closing it loses nothing. */
-  draft: string;
-  setDraft(draft: string): void;
+  /** The text in the message field. */
+  text: string;
+  setText(text: string): void;
   canSend: boolean;
-  sendDraft(): void;
+  sendText(): void;
   resendMessage(message: OutgoingMessage): void;
+}
+
+/** Stores every change on the phone, so that leaving the room or a restart loses nothing. */
+function useChatDraft(sessionId: string): [ChatDraft, (draft: ChatDraft) => void] {
+  const storedDraft = useStoredDraft(CHAT_DRAFT).data;
+  const saveDraft = useDraftSaver(CHAT_DRAFT);
+  const [editedDraft, setEditedDraft] = useState<ChatDraft | null>(null);
+  const initialDraft =
+    storedDraft?.sessionId === sessionId
+      ? storedDraft
+      : { sessionId, text: '', outbox: [], readCount: 0 };
+
+  function replaceDraft(draft: ChatDraft): void {
+    setEditedDraft(draft);
+    saveDraft(draft);
+  }
+  return [editedDraft ?? initialDraft, replaceDraft];
 }
 
 export function useChat(sessionId: string): Chat {
   const account = useAccount();
   const messages = useLastData(useMessages(sessionId));
-  const [outbox, setOutbox] = useState<PendingMessage[]>([]);
-  const [draft, setDraft] = useState('');
+  const [draft, replaceDraft] = useChatDraft(sessionId);
+  // A message that is restored after a restart is not in this list, so it offers a resend.
+  const [sendingIds, setSendingIds] = useState<string[]>([]);
   const [isOpen, setIsOpen] = useState(false);
-  const [readCount, setReadCount] = useState(0);
 
   const delivered = messages.data ?? [];
   const deliveredIds = new Set(delivered.map(({ id }) => id));
   const received = delivered.filter(({ senderId }) => senderId !== account.uid);
-  const { data: draftBody } = messageBodySchema.safeParse(draft);
+  const outbox = draft.outbox.filter(({ id }) => !deliveredIds.has(id));
+  const { data: body } = messageBodySchema.safeParse(draft.text);
+
+  function changeDraft(changes: Partial<ChatDraft>): void {
+    replaceDraft({ ...draft, outbox, ...changes });
+  }
 
   function deliverMessage(message: OutgoingMessage): void {
-    const setFailed = (hasFailed: boolean): void =>
-      setOutbox((items) =>
-        items.map((item) => (item.id === message.id ? { ...item, hasFailed } : item)),
-      );
-    setFailed(false);
-    sendMessage(account, sessionId, message).catch(() => setFailed(true));
+    setSendingIds((ids) => [...ids, message.id]);
+    sendMessage(account, sessionId, message).catch(() =>
+      setSendingIds((ids) => ids.filter((id) => id !== message.id)),
+    );
   }
 
   return {
     messages,
-    pendingMessages: outbox.filter(({ id }) => !deliveredIds.has(id)),
-    unreadMessages: isOpen ? [] : received.slice(readCount),
+    pendingMessages: outbox.map((item) => ({ ...item, hasFailed: !sendingIds.includes(item.id) })),
+    unreadMessages: isOpen ? [] : received.slice(draft.readCount),
     isOpen,
     setOpen(shouldOpen) {
       setIsOpen(shouldOpen);
-      setReadCount(received.length);
+      changeDraft({ readCount: Math.max(draft.readCount, received.length) });
     },
-    draft,
-    setDraft,
-    canSend: draftBody !== undefined,
-    sendDraft() {
-      if (draftBody === undefined) return;
-      const message = { id: account.createUuid(), body: draftBody, hasFailed: false };
-      setDraft('');
-      setOutbox((items) => [...items, message]);
+    text: draft.text,
+    setText: (text) => changeDraft({ text }),
+    canSend: body !== undefined,
+    sendText() {
+      if (body === undefined) return;
+      const message = { id: account.createUuid(), body };
+      changeDraft({ text: '', outbox: [...outbox, message] });
       deliverMessage(message);
     },
     resendMessage: deliverMessage,

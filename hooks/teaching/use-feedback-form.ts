@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,17 +8,14 @@ import { type Feedback, feedbackFormSchema, MAX_PRACTICE_WORD_COUNT } from '@/do
 import { createFeedbackDraft, type FeedbackDraft, splitWordInput } from '@/domain/feedback-draft';
 import type { QueryState } from '@/domain/query-state';
 import type { Session } from '@/domain/session';
-import {
-  addPracticeWords,
-  getFeedbackDraft,
-  saveFeedbackDraft,
-  sendFeedback,
-} from '@/services/tutoring/feedback-service';
+import { getFeedbackDraftValue } from '@/services/tutoring/draft-service';
+import { addPracticeWords, sendFeedback } from '@/services/tutoring/feedback-service';
 
 import { useSession, useSessionFeedback } from '../booking/use-sessions';
 import { combineQueries } from '../combine-queries';
 import { useAction, useErrorToast } from '../use-action';
 import { useLastData } from '../use-last-data';
+import { useDraftSaver, useStoredDraft } from '../use-stored-draft';
 
 export interface FeedbackSource {
   session: Session;
@@ -43,13 +39,7 @@ export interface FeedbackEditor {
 
 /** Loads what the form starts from. Once loaded, the data stays while offline. */
 export function useFeedbackSource(sessionId: string): QueryState<FeedbackSource> {
-  const account = useAccount();
-  // Not cached: the form must never start from a draft older than the stored one.
-  const draftQuery = useQuery({
-    queryKey: ['feedbackDraft', sessionId],
-    queryFn: () => getFeedbackDraft(account, sessionId),
-    gcTime: 0,
-  });
+  const draftQuery = useStoredDraft(getFeedbackDraftValue(sessionId));
   const serverQuery = combineQueries(
     useLastData(useSession(sessionId)),
     useLastData(useSessionFeedback(sessionId)),
@@ -69,6 +59,7 @@ export function useFeedbackEditor({
   const navigation = useNavigation();
   const { showToast } = useOverlays();
   const showErrorToast = useErrorToast();
+  const saveDraft = useDraftSaver(getFeedbackDraftValue(session.id));
   const [draft, setDraft] = useState(storedDraft ?? createFeedbackDraft(sentFeedback));
   // The dictionary check is asynchronous, and must not overwrite an edit made while it ran.
   const latestDraft = useRef(draft);
@@ -78,7 +69,7 @@ export function useFeedbackEditor({
   function changeDraft(changes: Partial<FeedbackDraft>): void {
     latestDraft.current = { ...latestDraft.current, ...changes };
     setDraft(latestDraft.current);
-    saveFeedbackDraft(account, session.id, latestDraft.current).catch(showErrorToast);
+    saveDraft(latestDraft.current);
   }
 
   /** Returns the terms that it could not add. */

@@ -6,6 +6,7 @@ export const teaching = {
     message: "They aren't saved yet.",
     discard: 'Discard changes',
     keep: 'Keep editing',
+    restored: "Your changes from last time are back. They aren't saved yet.",
   },
   tooLong: 'Use up to {{max, grouped}} characters. Remove {{count, grouped}}.',
   checkFields: 'Check the marked fields and try again.',

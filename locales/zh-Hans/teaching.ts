@@ -6,6 +6,7 @@ export const teaching = {
     message: '你的修改还没有保存。',
     discard: '放弃修改',
     keep: '继续编辑',
+    restored: '已恢复上次的修改，还没有保存。',
   },
   tooLong: '最多 {{max, grouped}} 个字符，请删去 {{count, grouped}} 个。',
   checkFields: '请先改好标出的内容。',

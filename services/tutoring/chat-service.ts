@@ -12,15 +12,13 @@ import {
 } from 'firebase/firestore';
 
 import { hasReason } from '@/domain/app-error';
-import { type ChatMessage, chatMessageSchema } from '@/domain/chat';
+import { type ChatMessage, chatMessageSchema, type OutgoingMessage } from '@/domain/chat';
 
 import { type Observer, type Unsubscribe, watchQuery } from '../firebase/listeners';
 import { requestServer, type ServerAccess } from '../firebase/requests';
 
 /** An `Account` is one. */
 export type ChatAccess = ServerAccess & { uid: string };
-
-export type OutgoingMessage = Pick<ChatMessage, 'id' | 'body'>;
 
 function getMessageCollection({ firebase }: ChatAccess, sessionId: string): CollectionReference {
   return collection(firebase.firestore, 'sessions', sessionId, 'messages');

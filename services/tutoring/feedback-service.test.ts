@@ -4,12 +4,9 @@ import { createFeedbackDraft } from '@/domain/feedback-draft';
 import { TestDevice } from '@/test/support/device';
 import { createBookedSession, FEEDBACK_FORM, getSession } from '@/test/support/tutoring';
 
-import {
-  getFeedbackDraft,
-  saveFeedbackDraft,
-  sendFeedback,
-  watchRecentSentFeedback,
-} from './feedback-service';
+import { getLocalValue } from '../database/local-values';
+import { getFeedbackDraftValue, saveDraft } from './draft-service';
+import { sendFeedback, watchRecentSentFeedback } from './feedback-service';
 import { watchFeedback } from './session-service';
 
 /** The rules deny feedback on a session that is still booked. */
@@ -26,11 +23,12 @@ async function prepareDeniedFeedback() {
 
 it('keeps the draft when the server denies the feedback', async () => {
   const { account, sessionId, expectDeniedSend } = await prepareDeniedFeedback();
-  await saveFeedbackDraft(account, sessionId, createFeedbackDraft(FEEDBACK_FORM));
+  const draftValue = getFeedbackDraftValue(sessionId);
+  await saveDraft(account, draftValue, createFeedbackDraft(FEEDBACK_FORM));
 
   await expectDeniedSend();
 
-  expect(await getFeedbackDraft(account, sessionId)).toMatchObject({ fluency: 4 });
+  expect(await getLocalValue(account.database, draftValue)).toMatchObject({ fluency: 4 });
 });
 
 it('never reports feedback that the server has not accepted', async () => {

@@ -8,19 +8,13 @@ import {
   headwordSchema,
   MAX_PRACTICE_WORD_COUNT,
 } from '@/domain/feedback';
-import { type FeedbackDraft, feedbackDraftSchema } from '@/domain/feedback-draft';
 import { acceptsFeedback, type Session, sessionSchema } from '@/domain/session';
 
 import type { Account } from '../account';
 import type { SqlReader } from '../database/database';
-import {
-  deleteLocalValue,
-  getLocalValue,
-  type LocalValue,
-  setLocalValue,
-} from '../database/local-values';
 import { type Observer, type Unsubscribe, watchQuery } from '../firebase/listeners';
 import { requestServer } from '../firebase/requests';
+import { getFeedbackDraftValue, saveDraft } from './draft-service';
 import { findPracticeEntries } from './practice-service';
 
 /** How far back the schedule looks for missing feedback, which bounds its document reads. */
@@ -32,27 +26,6 @@ export interface WordAddition {
   unknownTerms: string[];
   /** The terms that would exceed `MAX_PRACTICE_WORD_COUNT`. */
   excessTerms: string[];
-}
-
-function getDraftValue(sessionId: string): LocalValue<FeedbackDraft> {
-  return { key: `feedbackDraft/${sessionId}`, schema: feedbackDraftSchema };
-}
-
-export function getFeedbackDraft(
-  { database }: Account,
-  sessionId: string,
-): Promise<FeedbackDraft | null> {
-  return getLocalValue(database, getDraftValue(sessionId));
-}
-
-export function saveFeedbackDraft(
-  { database }: Account,
-  sessionId: string,
-  draft: FeedbackDraft,
-): Promise<void> {
-  return database.write('user', (transaction) =>
-    setLocalValue(transaction, getDraftValue(sessionId), draft),
-  );
 }
 
 /** Appends each of `terms` that has a dictionary entry, unless that entry is already listed. */
@@ -91,16 +64,14 @@ export async function sendFeedback(
   session: Session,
   { form, sentFeedback }: { form: FeedbackForm; sentFeedback: Feedback | null },
 ): Promise<void> {
-  const { firebase, clock, database, uid } = account;
+  const { firebase, clock, uid } = account;
   // `watchRecentSentFeedback` relies on `createdAt >= startAt`, even when the phone's clock is slow.
   const createdAt = sentFeedback?.createdAt ?? Math.max(clock.now(), session.startAt);
   const feedback = { ...form, learnerId: session.learnerId, tutorId: uid, createdAt };
   await requestServer(account, () =>
     setDoc(doc(firebase.firestore, 'feedback', session.id), feedback),
   );
-  await database.write('user', (transaction) =>
-    deleteLocalValue(transaction, getDraftValue(session.id)),
-  );
+  await saveDraft(account, getFeedbackDraftValue(session.id), null);
 }
 
 /** Reports the sessions within `REMINDER_RANGE_MS` that accept feedback, the latest first. */

@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { sendChatMessage, openWaitingRoom } from '@/test/support/live-session';
+import { launchApp, type RunningApp } from '@/test/support/app';
+import { joinAsLearner, openWaitingRoom, sendChatMessage } from '@/test/support/live-session';
 import { listMessageBodies } from '@/test/support/messages';
 import { createMessage } from '@/test/support/tutoring';
 
@@ -10,6 +11,16 @@ async function openChat() {
   const room = await openWaitingRoom();
   await room.app.pressButton('Chat');
   return room;
+}
+
+async function restartInChat(app: RunningApp) {
+  app.kill();
+  await app.device.setOnline(true);
+  const restartedApp = launchApp(app.device);
+  await joinAsLearner(restartedApp);
+  await restartedApp.findByText('Waiting for Emma to join');
+  await restartedApp.pressButton('Chat');
+  return restartedApp;
 }
 
 it('counts unread messages until the panel is opened', async () => {
@@ -59,4 +70,28 @@ it('keeps the draft when the panel is closed', async () => {
   await app.pressButton('Chat');
 
   expect(await app.findByLabelText('Message')).toHaveDisplayValue('I would like');
+});
+
+it('restores the draft after a restart', async () => {
+  const { app } = await openChat();
+  await app.typeText('Message', 'I would like');
+
+  const restartedApp = await restartInChat(app);
+
+  expect(await restartedApp.findByLabelText('Message')).toHaveDisplayValue('I would like');
+});
+
+it('offers to resend only the undelivered message after a restart', async () => {
+  const { app, sessionId } = await openChat();
+  await sendChatMessage(app, 'Hello');
+  await waitFor(async () => expect(await listMessageBodies(sessionId)).toEqual(['Hello']));
+  await app.device.setOnline(false);
+  await sendChatMessage(app, 'Can you hear me?');
+  const restartedApp = await restartInChat(app);
+
+  await restartedApp.pressButton(RESEND_LABEL);
+
+  await waitFor(async () =>
+    expect(await listMessageBodies(sessionId)).toEqual(['Hello', 'Can you hear me?']),
+  );
 });

@@ -2,6 +2,7 @@ import type { TutorProfile } from '@/domain/tutor';
 import { adminFirestore } from '@/test/support/admin';
 import { launchApp, launchAs, launchAsLearner, type RunningApp } from '@/test/support/app';
 import { TestDevice } from '@/test/support/device';
+import { dropNextReply } from '@/test/support/lost-reply';
 import { createTutor, getTutor } from '@/test/support/tutoring';
 import { createUser } from '@/test/support/users';
 
@@ -80,6 +81,17 @@ describe('card', () => {
     expect(await app.findByText('Enter the name that learners will see.')).toBeOnTheScreen();
   });
 
+  it('restores an unsaved introduction after a restart', async () => {
+    const app = await openCardEditor();
+    await app.typeText('About you', 'From Bristol');
+    app.kill();
+
+    const restartedApp = launchApp(app.device);
+    await restartedApp.pressButton('Edit your card');
+
+    expect(await restartedApp.findByLabelText('About you')).toHaveDisplayValue('From Bristol');
+  });
+
   it('saves a searched time zone and keeps the weekly hours', async () => {
     const app = await openCardEditor({ weeklySlots: MONDAY_MORNING });
     await app.pressButton(/Your weekly hours follow/);
@@ -138,6 +150,42 @@ describe('availability', () => {
     await app.pressButton('Discard changes');
 
     expect(await app.findByText('No sessions booked')).toBeOnTheScreen();
+  });
+
+  it('does not restore discarded hours', async () => {
+    const app = await openAvailability();
+    await app.pressCheckbox('07:00');
+    await app.pressButton('Back');
+    await app.pressButton('Discard changes');
+
+    await app.pressButton('Set your hours');
+
+    expect(await app.findByRole('checkbox', { name: '07:00' })).not.toBeChecked();
+  });
+
+  it('restores unsaved hours after a restart, marked as unsaved', async () => {
+    const app = await openAvailability();
+    await app.pressCheckbox('07:00');
+    app.kill();
+
+    const restartedApp = launchApp(app.device);
+    await restartedApp.pressButton('Set your hours');
+
+    expect(await restartedApp.findByRole('checkbox', { name: '07:00' })).toBeChecked();
+    expect(restartedApp.getByText(/^Your changes from last time are back/)).toBeOnTheScreen();
+  });
+
+  it('saves the reversal of an edit whose reply was lost', async () => {
+    const app = await openAvailability();
+    await app.pressCheckbox('09:00');
+    dropNextReply('saveTutorProfile');
+    await app.pressButton('Save availability');
+    await app.findByText('The server is taking too long. Please try again.');
+
+    await app.pressCheckbox('09:00');
+    await saveAvailability(app);
+
+    expect(await getTutor(app.user.uid)).toMatchObject({ weeklySlots: [] });
   });
 
   it('keeps the edits through an offline save, and saves them after reconnecting', async () => {

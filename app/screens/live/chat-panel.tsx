@@ -41,7 +41,12 @@ export function ChatPanel({ chat }: { chat: Chat }): ReactElement {
 
   return (
     <ModalWindow onRequestClose={closePanel}>
-      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      {/* The keyboard covers the bottom inset, which the panel already pads. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.frame}
+      >
         <Pressable aria-hidden onPress={closePanel} style={styles.fill} />
         <Animated.View style={[styles.panel, safeArea, { transform: [{ translateX }] }]}>
           <Row>
@@ -113,7 +118,7 @@ function UndeliveredMessage({ message, onResend }: UndeliveredMessageProps): Rea
 /** The field has no `maxLength`, which would cut off pinyin that is still being composed. */
 function Composer({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation();
-  const excessCount = chat.draft.trim().length - MAX_MESSAGE_LENGTH;
+  const excessCount = chat.text.trim().length - MAX_MESSAGE_LENGTH;
   return (
     <Column gap="sm" style={styles.composer}>
       {excessCount > 0 && (
@@ -125,8 +130,8 @@ function Composer({ chat }: { chat: Chat }): ReactElement {
       <TextField
         multiline
         label={t('live.chat.field')}
-        value={chat.draft}
-        onChangeText={chat.setDraft}
+        value={chat.text}
+        onChangeText={chat.setText}
         style={styles.input}
         trailing={
           <View style={styles.send}>
@@ -136,7 +141,7 @@ function Composer({ chat }: { chat: Chat }): ReactElement {
               color={colors.accent}
               label={t('live.chat.send')}
               isDisabled={!chat.canSend}
-              onPress={chat.sendDraft}
+              onPress={chat.sendText}
             />
           </View>
         }

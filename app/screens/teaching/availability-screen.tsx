@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { BackHeader } from '@/components/headers';
+import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { useOverlays } from '@/contexts/overlay-context';
-import type { Tutor } from '@/domain/tutor';
+import type { Tutor, TutorHours } from '@/domain/tutor';
 import { normalizeHours } from '@/domain/weekly-hours';
-import { useOwnCard, useProfileEditor } from '@/hooks/teaching/use-profile-editor';
+import { useProfileEditor, useProfileSource } from '@/hooks/teaching/use-profile-editor';
 import { useToday } from '@/hooks/use-today';
+import { HOURS_DRAFT } from '@/services/tutoring/draft-service';
 
 import { CardTimeZoneNotice } from './availability-summary';
 import { DaysOffEditor } from './days-off-editor';
@@ -26,24 +28,30 @@ type AvailabilityParams = { section?: (typeof SECTIONS)[number]; weekday?: numbe
 
 export function AvailabilityScreen({ route }: StaticScreenProps<AvailabilityParams>): ReactElement {
   const { t } = useTranslation();
-  const query = useOwnCard();
-  if (!query.data) return <LoadingScreen title={t('teaching.availability.title')} query={query} />;
-  return <AvailabilityEditor tutor={query.data} {...route.params} />;
+  const query = useProfileSource(HOURS_DRAFT);
+  if (!query.data?.tutor) {
+    return <LoadingScreen title={t('teaching.availability.title')} query={query} />;
+  }
+  const { tutor, storedDraft } = query.data;
+  return <AvailabilityEditor tutor={tutor} storedDraft={storedDraft} {...route.params} />;
 }
 
 function AvailabilityEditor({
   tutor,
+  storedDraft,
   section: initialSection = 'weeklyHours',
   weekday: initialWeekday = MONDAY,
-}: AvailabilityParams & { tutor: Tutor }): ReactElement {
+}: AvailabilityParams & { tutor: Tutor; storedDraft: TutorHours | null }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useOverlays();
   const [section, setSection] = useState(initialSection);
   const [weekday, setWeekday] = useState(initialWeekday);
-  const { fields, hasChanges, isSaving, changeFields, saveFields } = useProfileEditor({
+  const { fields, hasChanges, isRestored, isSaving, changeFields, saveFields } = useProfileEditor({
     profile: tutor,
     initialFields: normalizeHours(tutor, useToday()),
+    draftValue: HOURS_DRAFT,
+    storedDraft,
     onSaved(openSlotCount) {
       showToast({ text: t('teaching.availability.saved', { count: openSlotCount }) });
       navigation.goBack();
@@ -62,6 +70,7 @@ function AvailabilityEditor({
         />
       }
     >
+      {isRestored && <Notice icon="create" text={t('teaching.unsaved.restored')} />}
       <SegmentedControl
         choices={SECTIONS.map((value) => ({ value, label: t(`teaching.availability.${value}`) }))}
         value={section}

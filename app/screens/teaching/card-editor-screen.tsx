@@ -7,7 +7,7 @@ import { Chip } from '@/components/chip';
 import { ChipRow } from '@/components/chip-row';
 import { BackHeader, SectionHeading } from '@/components/headers';
 import { Menu, MenuItem } from '@/components/menu';
-import { ErrorNotice } from '@/components/notice';
+import { ErrorNotice, Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { useProfile } from '@/contexts/account-context';
 import { useDependencies } from '@/contexts/dependencies-context';
@@ -16,15 +16,20 @@ import { type Topic, topicSchema } from '@/domain/content/speaking';
 import { MAX_DISPLAY_NAME_LENGTH } from '@/domain/profile';
 import { getTimeZoneLabel } from '@/domain/time-zones';
 import {
+  type CardDraft,
   MAX_BIO_LENGTH,
-  type Tutor,
   type TutorAccent,
   tutorAccentSchema,
   type TutorProfile,
   tutorProfileSchema,
 } from '@/domain/tutor';
 import { toggleValues } from '@/domain/weekly-hours';
-import { useOwnCard, useProfileEditor } from '@/hooks/teaching/use-profile-editor';
+import {
+  type ProfileSource,
+  useProfileEditor,
+  useProfileSource,
+} from '@/hooks/teaching/use-profile-editor';
+import { CARD_DRAFT } from '@/services/tutoring/draft-service';
 
 import { Hint } from './hint';
 import { LimitedField } from './limited-field';
@@ -33,11 +38,9 @@ import { TimeZonePicker } from './time-zone-picker';
 
 export function CardEditorScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useOwnCard();
-  if (query.data === undefined) {
-    return <LoadingScreen title={t('teaching.card.title')} query={query} />;
-  }
-  return <CardEditor tutor={query.data} />;
+  const query = useProfileSource(CARD_DRAFT);
+  if (!query.data) return <LoadingScreen title={t('teaching.card.title')} query={query} />;
+  return <CardEditor {...query.data} />;
 }
 
 function useDefaultProfile(): TutorProfile {
@@ -52,7 +55,7 @@ function useDefaultProfile(): TutorProfile {
   };
 }
 
-function CardEditor({ tutor }: { tutor: Tutor | null }): ReactElement {
+function CardEditor({ tutor, storedDraft }: ProfileSource<CardDraft>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useOverlays();
@@ -61,9 +64,11 @@ function CardEditor({ tutor }: { tutor: Tutor | null }): ReactElement {
   const defaultProfile = useDefaultProfile();
   const profile = tutor ?? defaultProfile;
   const { name, accent, topics, bio, timeZone } = profile;
-  const { fields, changeFields, saveFields, isSaving } = useProfileEditor({
+  const { fields, changeFields, saveFields, isRestored, isSaving } = useProfileEditor({
     profile,
     initialFields: { name, accent, topics, bio, timeZone },
+    draftValue: CARD_DRAFT,
+    storedDraft,
     onSaved() {
       showToast({ text: t('teaching.card.saved') });
       navigation.dispatch(
@@ -85,6 +90,7 @@ function CardEditor({ tutor }: { tutor: Tutor | null }): ReactElement {
       header={<BackHeader title={t('teaching.card.title')} />}
       footer={<Button label={t('teaching.card.save')} isBusy={isSaving} onPress={handleSave} />}
     >
+      {isRestored && <Notice icon="create" text={t('teaching.unsaved.restored')} />}
       <Hint text={t('teaching.card.intro')} />
       <LimitedField
         label={t('teaching.card.name')}
