@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { hasReason } from '../app-error';
 import { topicSchema } from '../content/speaking';
 import { learnerSummarySchema, sessionStatusSchema } from '../session';
 import { tutorProfileSchema } from '../tutor';
@@ -22,6 +23,11 @@ export type TutoringRefusalReason =
   /** A live session cannot be cancelled. */
   | 'session-started'
   | 'session-ended';
+
+/** True for a failure that is not the server's answer, so the call may still have been applied. */
+export function isReplyLost(error: unknown): boolean {
+  return ['timeout', 'unreachable', 'unknown'].some((reason) => hasReason(error, reason));
+}
 
 const documentIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/);
 const sessionRequestSchema = z.object({ sessionId: documentIdSchema });

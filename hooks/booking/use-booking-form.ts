@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useAccount, useProfile, useWallet } from '@/contexts/account-context';
 import { hasReason } from '@/domain/app-error';
+import { isReplyLost } from '@/domain/callables/tutoring';
 import type { Topic } from '@/domain/content/speaking';
 import type { QueryState } from '@/domain/query-state';
 import { getChargeSource, type LearnerSummary } from '@/domain/session';
@@ -43,9 +44,6 @@ export interface BookingForm {
   reset(): void;
 }
 
-/** The failures after which the server may still have booked the slot. */
-const UNCONFIRMED_REASONS = ['timeout', 'unreachable'];
-
 function getCost(wallet: Wallet, startAt: number): BookingCost | null {
   const source = getChargeSource(wallet, startAt);
   if (!source) return null;
@@ -71,7 +69,7 @@ export function useBookingForm({ tutor, slot, preferredTopic }: SlotSelection): 
     onError(error) {
       // An offline attempt sends nothing, so it leaves the previous attempt unconfirmed.
       if (hasReason(error, 'offline')) return;
-      setIsUnconfirmed(UNCONFIRMED_REASONS.some((reason) => hasReason(error, reason)));
+      setIsUnconfirmed(isReplyLost(error));
     },
   });
   // The wallet can show the charge before the reply arrives, or when the reply is lost. Keeping

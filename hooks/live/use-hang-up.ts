@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOverlays } from '@/contexts/overlay-context';
@@ -13,7 +14,6 @@ import {
 } from '@/domain/session';
 import type { LiveCall } from '@/services/tutoring/live-call';
 
-import { useAction } from '../use-action';
 import { useDateFormat } from '../use-date-format';
 
 interface HangUpOptions {
@@ -37,13 +37,7 @@ export function useHangUp(options: HangUpOptions): () => Promise<void> {
   const navigation = useNavigation();
   const formatDate = useDateFormat();
   const overlays = useOverlays();
-  const { mutate, data, isIdle, isError } = useAction(
-    () => call.hangUp(),
-    () => {
-      const time = formatDate(session.startAt + HARD_STOP_MS, 'time');
-      overlays.showToast({ text: t('live.hangUp.unconfirmed', { time }), isError: true });
-    },
-  );
+  const { mutate, data, isIdle, isError } = useMutation({ mutationFn: () => call.hangUp() });
 
   const effect = getHangUpEffect(session, party, serverNow ?? session.startAt);
   const question = effect === 'leave' ? (`${party}Leave` as const) : QUESTIONS[effect];
@@ -73,9 +67,16 @@ export function useHangUp(options: HangUpOptions): () => Promise<void> {
     if (isPastHardStop && isIdle) mutate();
   }, [isPastHardStop, isIdle, mutate]);
 
+  // The room unmounts once the session has ended, so a reply that is lost after that shows no error.
+  const closeScreen = useEffectEvent(() => {
+    const time = formatDate(session.startAt + HARD_STOP_MS, 'time');
+    const text = t('live.hangUp.unconfirmed', { time });
+    if (isError) overlays.showToast({ text, isError });
+    navigation.goBack();
+  });
   useEffect(() => {
-    if (hasLeft) navigation.goBack();
-  }, [hasLeft, navigation]);
+    if (hasLeft) closeScreen();
+  }, [hasLeft]);
 
   return confirmHangUp;
 }

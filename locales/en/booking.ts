@@ -55,6 +55,7 @@ export const booking = {
     refundRule: 'Cancel up to 2 hours before ({{time}}) to get the session back.',
     noRefundRule: "This starts in under 2 hours, so cancelling won't return the session.",
     confirm: 'Confirm booking',
+    unconfirmed: "We can't tell if this was booked. Confirm again: you won't be charged twice.",
     getSessions: 'Get sessions',
     done: 'Session booked',
     refusalTitles: {

@@ -52,6 +52,7 @@ export const booking = {
     refundRule: '提前 2 小时（{{time}} 前）取消可退课时。',
     noRefundRule: '距开课不足 2 小时，取消不退课时。',
     confirm: '确认预约',
+    unconfirmed: '还不确定是否约上了。请再确认一次，不会重复扣课时。',
     getSessions: '购买课时',
     done: '预约成功',
     refusalTitles: { 'slot-taken': '这个时段刚被约走', 'slot-unavailable': '这个时段不能约了' },

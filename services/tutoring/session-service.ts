@@ -1,6 +1,14 @@
-import { collection, doc, orderBy, type Query, query, where } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  orderBy,
+  type Query,
+  query,
+  where,
+} from 'firebase/firestore';
 
-import { cancelSessionContract } from '@/domain/callables/tutoring';
+import { cancelSessionContract, isReplyLost } from '@/domain/callables/tutoring';
 import { type Feedback, feedbackSchema } from '@/domain/feedback';
 import {
   ACTIVE_STATUSES,
@@ -11,9 +19,15 @@ import {
 } from '@/domain/session';
 
 import type { Account } from '../account';
-import { type Observer, type Unsubscribe, watchDocument, watchQuery } from '../firebase/listeners';
+import {
+  type Observer,
+  parseSnapshot,
+  type Unsubscribe,
+  watchDocument,
+  watchQuery,
+} from '../firebase/listeners';
 import { fetchPage, type Page, type PageCursor } from '../firebase/pages';
-import { callFunction } from '../firebase/requests';
+import { callFunction, requestServer } from '../firebase/requests';
 
 const SESSION_PAGE_SIZE = 20;
 
@@ -36,6 +50,12 @@ export function watchSession(
   observer: Observer<Session | null>,
 ): Unsubscribe {
   return watchDocument(doc(firebase.firestore, 'sessions', sessionId), sessionSchema, observer);
+}
+
+async function fetchSession(account: Account, sessionId: string): Promise<Session> {
+  const reference = doc(account.firebase.firestore, 'sessions', sessionId);
+  const snapshot = await requestServer(account, () => getDocFromServer(reference));
+  return parseSnapshot(snapshot, sessionSchema);
 }
 
 /** Reports the user's booked and live sessions, the earliest first. */
@@ -76,9 +96,17 @@ export async function fetchRecentFeedback(account: Account, count: number): Prom
 }
 
 /** With `requireRefund`, a cancellation that is too late for a refund rejects with `refund-expired`. */
-export function cancelSession(
+export async function cancelSession(
   account: Account,
   request: { sessionId: string; requireRefund: boolean },
 ): Promise<{ isRefunded: boolean }> {
-  return callFunction(account, cancelSessionContract, request);
+  try {
+    return await callFunction(account, cancelSessionContract, request);
+  } catch (error) {
+    if (!isReplyLost(error)) throw error;
+    // The screen's listener may already show the cancellation, which an error would contradict.
+    const { status, isRefunded } = await fetchSession(account, request.sessionId);
+    if (status !== 'cancelled') throw error;
+    return { isRefunded };
+  }
 }

@@ -1,13 +1,16 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { minutesToMilliseconds } from 'date-fns';
 import { useKeepAwake } from 'expo-keep-awake';
 import { BackHandler } from 'react-native';
 
-import { joinSessionContract } from '@/domain/callables/tutoring';
+import { AppError } from '@/domain/app-error';
+import { endSessionContract, joinSessionContract } from '@/domain/callables/tutoring';
+import { LiveCall } from '@/services/tutoring/live-call';
 import { adminFirestore } from '@/test/support/admin';
 import type { RunningApp } from '@/test/support/app';
 import { TestDevice } from '@/test/support/device';
 import { openRoomAsLearner, openRoomAsTutor, openWaitingRoom } from '@/test/support/live-session';
+import { dropNextReply } from '@/test/support/lost-reply';
 import { createMessage, getSession, moveSession } from '@/test/support/tutoring';
 import { getWallet } from '@/test/support/users';
 
@@ -125,6 +128,15 @@ describe('connection', () => {
     expect(await app.findByText('Waiting for Emma to join')).toBeOnTheScreen();
   });
 
+  it('offers Rejoin when the reply to the join is lost', async () => {
+    dropNextReply('joinSession');
+    const { app } = await openRoomAsLearner();
+
+    await app.pressButton('Rejoin');
+
+    expect(await app.findByText('Waiting for Emma to join')).toBeOnTheScreen();
+  });
+
   it('says that video is unavailable in a build without a provider', async () => {
     const device = new TestDevice();
     Object.assign(device.dependencies, { videoProvider: null });
@@ -209,6 +221,22 @@ describe('hang-up', () => {
       expect(app.queryByRole('button', { name: 'Hang up' })).not.toBeOnTheScreen(),
     );
     expect(getVideoCall(app).media).toBeNull();
+  });
+
+  it('shows no error when the reply is lost after the session has ended', async () => {
+    const { app, learner, sessionId } = await openConnectedRoom();
+    let rejectHangUp;
+    jest
+      .spyOn(LiveCall.prototype, 'hangUp')
+      .mockReturnValueOnce(new Promise((_resolve, reject) => (rejectHangUp = reject)));
+    await app.pressButton('Hang up');
+    await app.pressButton('End session');
+    await learner.call(endSessionContract, { sessionId });
+    await app.findByText('Session ended');
+
+    await act(async () => rejectHangUp(new AppError('timeout')));
+
+    expect(app.queryByText(/the session couldn't be ended/)).not.toBeOnTheScreen();
   });
 
   it("leads the learner to the session's detail, with its chat", async () => {

@@ -127,6 +127,7 @@ describe('upcoming session', () => {
     await app.pressButton('Cancel session');
     await app.pressButton('Yes, cancel');
 
+    await app.findByText('Session cancelled and refunded');
     await app.findByText('You cancelled this session. It was returned to your balance.');
     expect(await getWallet(app.user.uid)).toMatchObject({ credits: 1 });
   });

@@ -14,6 +14,7 @@ import { Sheet } from '@/components/sheet';
 import { colors } from '@/constants/theme';
 import { useOverlays } from '@/contexts/overlay-context';
 import { hasReason } from '@/domain/app-error';
+import { isReplyLost } from '@/domain/callables/tutoring';
 import {
   type BookingForm,
   type SlotSelection,
@@ -71,9 +72,12 @@ export function BookingSheet({ selection, onClose }: BookingSheetProps): ReactEl
       </Sheet>
     );
   }
+  const errorText = isReplyLost(form.error)
+    ? t('booking.confirmation.unconfirmed')
+    : getErrorMessage(t, form.error);
   const footer = form.cost ? (
     <>
-      {form.error && <ErrorNotice text={getErrorMessage(t, form.error)} />}
+      {form.error && <ErrorNotice text={errorText} />}
       <Button
         label={t('booking.confirmation.confirm')}
         isBusy={form.isPending}
