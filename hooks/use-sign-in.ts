@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useDependencies } from '@/contexts/dependencies-context';
 import { hasReason } from '@/domain/app-error';
 import { RESEND_DELAY_SEC } from '@/domain/callables/auth';
 import { normalizeVerificationCode, VERIFICATION_CODE_LENGTH } from '@/domain/contact';
-import { requestSignInCode, signInWithCode } from '@/services/auth-service';
+import { requestSignInCode, signInWithToken, verifySignInCode } from '@/services/auth-service';
 
 import type { Action } from './use-action';
 import { useLanguage } from './use-language';
@@ -25,9 +25,8 @@ export function useCodeRequest(): Action<string, SentCode> {
       return await requestSignInCode(dependencies, contact, language);
     } catch (error) {
       // The earlier code is still valid, for example after a request that timed out but arrived.
-      if (hasReason(error, 'resend-too-soon'))
-        return error.details.retryAfterSec ?? RESEND_DELAY_SEC;
-      throw error;
+      if (!hasReason(error, 'resend-too-soon')) throw error;
+      return error.details.retryAfterSec ?? RESEND_DELAY_SEC;
     }
   };
   return useMutation({
@@ -57,15 +56,19 @@ export function useCodeEntry(sentCode: SentCode): CodeEntry {
   const [code, setCode] = useState('');
   const [resendAt, setResendAt] = useState(sentCode.resendAt);
   const resend = useCodeRequest();
+  // A code works once, so a retry after a failed sign-in needs the token that it has yielded.
+  const tokenRef = useRef<string | null>(null);
   const verification = useMutation({
-    mutationFn: (wholeCode: string) => signInWithCode(dependencies, sentCode.contact, wholeCode),
+    mutationFn: async (wholeCode: string) => {
+      tokenRef.current ??= await verifySignInCode(dependencies, sentCode.contact, wholeCode);
+      await signInWithToken(dependencies, tokenRef.current);
+    },
     onMutate: () => resend.reset(),
     onError: (error) => {
-      const isLocked = hasReason(error, 'contact-locked');
-      // The lock outlasts the resend countdown, and its message has the real wait.
-      if (isLocked) setResendAt(0);
-      if (isLocked || hasReason(error, 'code-wrong') || hasReason(error, 'code-expired'))
-        setCode('');
+      // The server resends at once for a used code, and a lock's message has the real wait.
+      const isCodeVoid = hasReason(error, 'code-expired') || hasReason(error, 'contact-locked');
+      if (isCodeVoid) setResendAt(0);
+      if (isCodeVoid || hasReason(error, 'code-wrong')) setCode('');
     },
   });
 
@@ -81,6 +84,7 @@ export function useCodeEntry(sentCode: SentCode): CodeEntry {
     isComplete: code.length === VERIFICATION_CODE_LENGTH,
     isVerifying: verification.isPending,
     resendCode() {
+      tokenRef.current = null;
       setCode('');
       verification.reset();
       resend.mutate(sentCode.contact, { onSuccess: (resent) => setResendAt(resent.resendAt) });

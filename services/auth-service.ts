@@ -16,12 +16,17 @@ export async function requestSignInCode(
   return resendAfterSec;
 }
 
-export async function signInWithCode(
+/** Uses up `code`, and returns a token for `signInWithToken`. */
+export async function verifySignInCode(
   access: ServerAccess,
   contact: string,
   code: string,
-): Promise<void> {
+): Promise<string> {
   const { token } = await callFunction(access, verifyCodeContract, { contact, code });
+  return token;
+}
+
+export async function signInWithToken(access: ServerAccess, token: string): Promise<void> {
   await requestServer(access, () => signInWithCustomToken(access.firebase.auth, token));
 }
 

@@ -4,15 +4,13 @@ export const auth = {
   email: '邮箱',
   fields: { phone: '手机号码', email: '邮箱地址' },
   callingCode: '国家或地区',
-  invalidPhone: '请输入有效的手机号。',
-  invalidEmail: '请输入有效的邮箱地址。',
+  invalid: { phone: '请输入有效的手机号。', email: '请输入有效的邮箱地址。' },
   requestCode: '获取验证码',
   consent: {
     label: '同意用户协议和隐私政策',
     text: '我已阅读并同意<terms>《用户协议》</terms>和<privacy>《隐私政策》</privacy>。未满 14 岁请由家长阅读并同意。',
     title: '登录之前',
-    message:
-      '你是否同意《用户协议》和《隐私政策》？如果你未满 14 岁，请让家长或其他监护人阅读后同意。',
+    message: '你是否同意《用户协议》和《隐私政策》？如果你未满 14 岁，请让家长或监护人阅读后同意。',
     agree: '同意并继续',
     decline: '暂不同意',
   },
@@ -40,7 +38,7 @@ export const auth = {
     '+64': '新西兰',
     '+65': '新加坡',
   },
-  otherRegionHint: '其他地区请直接输入以 + 开头的完整号码。',
+  otherRegionHint: '其他地区请输入以 + 开头的完整号码',
 };
 
 export const authErrors = {
@@ -56,11 +54,13 @@ export const authErrors = {
 export const onboarding = {
   progress: '第 {{step}} 步，共 {{total}} 步',
   profile: { title: '先认识一下', hint: '我们会按你的阶段推荐内容' },
-  goal: { title: '你想学到什么', hint: '以后可以在学习计划里修改' },
+  goal: { title: '你的学习目标', hint: '以后可以在学习计划里修改' },
   book: { title: '选一本词书', hint: '随时可以更换，学过的单词不会丢' },
   quota: { title: '每天学多少新词', hint: '复习会按遗忘曲线自动安排' },
-  name: '你的名字',
+  nameHeading: '怎么称呼你',
+  name: '名字或昵称',
   nameTooLong: '名字最多 {{max}} 个字。',
+  stageHeading: '学习阶段',
   stageHints: {
     primary: '打好基础，准备小升初',
     junior_secondary: '跟上课堂，准备中考',

@@ -1,11 +1,13 @@
 import { fireEvent, waitFor } from '@testing-library/react-native';
 import { minutesToMilliseconds, secondsToMilliseconds } from 'date-fns';
+import { DeviceEventEmitter } from 'react-native';
 
 import { getCodeReference } from '@/functions/src/auth/sign-in-records';
 import { serverDependencies } from '@/test/support/admin';
 import { launchApp, type RunningApp } from '@/test/support/app';
 import { TestDevice } from '@/test/support/device';
 import { listMessages, waitForCode } from '@/test/support/inbox';
+import { dropNextReply } from '@/test/support/lost-reply';
 import { requestCodeByEmail } from '@/test/support/sign-in';
 import { createEmailAddress, createPhoneNumber } from '@/test/support/users';
 
@@ -14,6 +16,8 @@ const CONSENT_LABEL = 'Agree to the Terms of Use and Privacy Policy';
 function convertToFullWidth(text: string) {
   return text.replace(/\d/g, (digit) => String.fromCharCode(0xff10 + Number(digit)));
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 async function enterNumber(text: string, { hasConsent = true } = {}) {
   const app = launchApp(new TestDevice());
@@ -96,6 +100,14 @@ describe('the contact', () => {
 
     expect(await app.findByLabelText('Code')).toBeOnTheScreen();
   });
+});
+
+it('hides the brand while the keyboard is open, so that the form stays above it', async () => {
+  const app = await enterNumber('138');
+
+  DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 344 } });
+
+  await waitFor(() => expect(app.queryByRole('heading', { name: 'Oriole' })).toBeNull());
 });
 
 describe('consent', () => {
@@ -182,6 +194,36 @@ describe('the code', () => {
     await app.typeText('Code', code);
 
     expect(await app.findByText('That code has expired. Ask for a new one.')).toBeOnTheScreen();
+  });
+
+  it('can be resent at once when a lost reply has used it up', async () => {
+    const { app, address, code } = await openCodeScreen();
+    dropNextReply('verifyCode');
+    await app.typeText('Code', code);
+    await app.findByText(/taking too long/);
+    await app.pressButton('Sign in');
+    await app.findByText('That code has expired. Ask for a new one.');
+
+    await app.pressButton('Send a new code');
+    await app.typeText('Code', await waitForCode(address, 2));
+
+    await expectOnboarding(app);
+  });
+
+  it('signs in on a retry when the connection fails after it was accepted', async () => {
+    const { app, code } = await openCodeScreen();
+    const originalFetch = globalThis.fetch;
+    jest.spyOn(globalThis, 'fetch').mockImplementationOnce(async (url, options) => {
+      await app.device.setOnline(false);
+      return originalFetch(url, options);
+    });
+    await app.typeText('Code', code);
+    await app.findByText("You're offline. Connect and try again.");
+    await app.device.setOnline(true);
+
+    await app.pressButton('Sign in');
+
+    await expectOnboarding(app);
   });
 
   it('has no resend countdown while the contact is locked', async () => {

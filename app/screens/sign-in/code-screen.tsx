@@ -6,7 +6,7 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { BackHeader } from '@/components/headers';
 import { IconBadge } from '@/components/icon-badge';
-import { Column } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { ErrorNotice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { colors, spacing } from '@/constants/theme';
@@ -24,20 +24,20 @@ export function CodeScreen({ route }: StaticScreenProps<SentCode>): ReactElement
 
   return (
     <Screen header={<BackHeader title={t('auth.codeTitle')} />}>
-      <Column gap="sm" isCentered style={{ marginVertical: spacing.md }}>
+      {/* One row, because the keyboard is open from the start and must not cover an error. */}
+      <Row gap="lg" style={{ marginVertical: spacing.sm }}>
         <IconBadge
           icon={isEmailContact(contact) ? 'mail' : 'chatbubble-ellipses'}
           tone="primary"
-          size={64}
-          isRound
+          size={48}
         />
-        <AppText color={colors.textSecondary} isCentered>
-          {t('auth.codeSentTo')}
-        </AppText>
-        <AppText variant="subheading" isCentered>
-          {formatContact(contact)}
-        </AppText>
-      </Column>
+        <Column gap="xs" isFlexible>
+          <AppText variant="caption" color={colors.textSecondary}>
+            {t('auth.codeSentTo')}
+          </AppText>
+          <AppText variant="label">{formatContact(contact)}</AppText>
+        </Column>
+      </Row>
       <CodeField code={entry.code} onChange={entry.changeCode} />
       {entry.error && <ErrorNotice text={getErrorMessage(t, entry.error)} />}
       <Button

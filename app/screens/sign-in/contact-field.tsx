@@ -17,11 +17,11 @@ const KEYBOARDS: Record<ContactKind, TextInputProps> = {
 
 interface ContactFieldProps {
   form: ContactForm;
-  errorText: string | null;
+  isInvalid: boolean;
   onSubmit(): void;
 }
 
-export function ContactField({ form, errorText, onSubmit }: ContactFieldProps): ReactElement {
+export function ContactField({ form, isInvalid, onSubmit }: ContactFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
     <TextField
@@ -33,7 +33,7 @@ export function ContactField({ form, errorText, onSubmit }: ContactFieldProps): 
       onSubmitEditing={onSubmit}
       returnKeyType="send"
       autoCorrect={false}
-      errorText={errorText}
+      errorText={isInvalid ? t(`auth.invalid.${form.kind}`) : null}
       leading={form.kind === 'phone' && <CallingCodePicker form={form} />}
       trailing={
         form.contact !== null && <Icon name="checkmark-circle" size={22} color={colors.success} />

@@ -1,19 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
 import { Column, Row, Spacer } from '@/components/layout';
 import { Logo } from '@/components/logo';
+import { ErrorNotice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
+import { useIsShortScreen } from '@/components/use-screen-size';
 import { colors, spacing } from '@/constants/theme';
 import { useOverlays } from '@/contexts/overlay-context';
 import { useSettingsStore } from '@/contexts/settings-context';
 import { useContactForm } from '@/hooks/use-contact-form';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { useLanguage } from '@/hooks/use-language';
 import { useCodeRequest } from '@/hooks/use-sign-in';
 import { getErrorMessage } from '@/locales/error-message';
@@ -22,13 +25,11 @@ import { LANGUAGE_NAMES } from '@/locales/i18n';
 import { ConsentField } from './consent-field';
 import { ContactField } from './contact-field';
 
-/** Below this window height, the full-size brand would push the consent text off the screen. */
-const MIN_FULL_BRAND_HEIGHT = 700;
-
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showDialog } = useOverlays();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const form = useContactForm();
   const codeRequest = useCodeRequest();
   const [invalidText, setInvalidText] = useState<string | null>(null);
@@ -43,6 +44,8 @@ export function SignInScreen(): ReactElement {
     });
 
   const handleSubmit = async (): Promise<void> => {
+    // The keyboard's return key stays active while the button is busy.
+    if (codeRequest.isPending) return;
     if (form.contact === null) return setInvalidText(form.text);
     if (!hasConsent && !(await requestConsent())) return;
     setHasConsent(true);
@@ -51,19 +54,14 @@ export function SignInScreen(): ReactElement {
     });
   };
 
-  const getErrorText = (): string | null => {
-    if (form.contact === null && invalidText === form.text) {
-      return t(form.kind === 'phone' ? 'auth.invalidPhone' : 'auth.invalidEmail');
-    }
-    const hasFailed = codeRequest.isError && codeRequest.variables === form.contact;
-    return hasFailed ? getErrorMessage(t, codeRequest.error) : null;
-  };
+  const isInvalid = form.contact === null && invalidText === form.text;
+  const hasFailed = codeRequest.isError && codeRequest.variables === form.contact;
 
   return (
     <Screen>
-      <LanguageSwitch />
+      {!isKeyboardVisible && <LanguageSwitch />}
       <Spacer />
-      <Brand />
+      {!isKeyboardVisible && <Brand />}
       <SegmentedControl
         choices={[
           { value: 'phone', label: t('auth.phone') },
@@ -72,7 +70,8 @@ export function SignInScreen(): ReactElement {
         value={form.kind}
         onChange={form.setKind}
       />
-      <ContactField form={form} errorText={getErrorText()} onSubmit={handleSubmit} />
+      <ContactField form={form} isInvalid={isInvalid} onSubmit={handleSubmit} />
+      {hasFailed && <ErrorNotice text={getErrorMessage(t, codeRequest.error)} />}
       <Button label={t('auth.requestCode')} isBusy={codeRequest.isPending} onPress={handleSubmit} />
       <ConsentField hasConsent={hasConsent} onChange={setHasConsent} />
       <Spacer />
@@ -101,7 +100,7 @@ function LanguageSwitch(): ReactElement {
 
 function Brand(): ReactElement {
   const { t } = useTranslation();
-  const isCompact = useWindowDimensions().height < MIN_FULL_BRAND_HEIGHT;
+  const isCompact = useIsShortScreen();
   return (
     <Column gap="xs" isCentered style={!isCompact && styles.brand}>
       <Logo size={isCompact ? 72 : 120} />
