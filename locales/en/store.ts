@@ -16,13 +16,13 @@ export const store = {
   },
   plans: { member_month: 'Monthly', member_year: 'Yearly' },
   oneMonth: '1 month',
-  monthlyPrice: 'About {{price}} a month',
+  monthlyPrice: 'About {{price}}/mo',
   saving: 'Save {{percent}}%',
   creditsHint: 'Never expire · You have {{count}}',
   pay: 'Pay {{price}}',
   noRenewal: 'No automatic renewal',
   extendsMembership: 'Adds to your current membership. No automatic renewal.',
-  oneTimePurchase: 'A one-time purchase',
+  oneTimePurchase: 'A one-time purchase of 5 tutor sessions',
   restore: 'Restore purchases',
   nothingToRestore: 'Nothing to restore. Your account is up to date.',
   restoreUnconfirmed: "The app store hasn't confirmed your payment. Try later, or contact support.",
@@ -73,6 +73,7 @@ export const store = {
 };
 
 export const storeErrors = {
-  'purchases-unavailable': 'Purchases are unavailable right now.',
+  'purchases-unavailable':
+    'Purchases are unavailable right now. Everything that you own still works.',
   'store-unavailable': "The app store isn't answering. Please try again shortly.",
 };

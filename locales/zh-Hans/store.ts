@@ -17,7 +17,7 @@ export const store = {
   pay: '支付 {{price}}',
   noRenewal: '到期不自动续费',
   extendsMembership: '在现有会员期后顺延，到期不自动续费',
-  oneTimePurchase: '一次性购买，不会再次扣款',
+  oneTimePurchase: '一次性购买 5 节外教课，不会再次扣款',
   restore: '恢复购买',
   nothingToRestore: '没有需要恢复的购买，账号已是最新状态。',
   restoreUnconfirmed: '应用商店还没有确认这笔付款，请稍后再试或联系客服。',
@@ -34,7 +34,7 @@ export const store = {
   checkAgain: '重新查询',
   backToStore: '返回商店',
   states: {
-    confirming: { title: '正在确认支付', hint: '正在向应用商店核对，通常只要几秒钟。' },
+    confirming: { title: '正在确认支付', hint: '正在向应用商店核对，请稍候。' },
     unconfirmed: {
       title: '暂时无法确认',
       hint: '还没有查到支付结果。请不要重复支付，联网打开莺语时会自动查询。',
@@ -54,6 +54,6 @@ export const store = {
 };
 
 export const storeErrors = {
-  'purchases-unavailable': '暂时无法购买。',
+  'purchases-unavailable': '暂时无法购买，已有的会员和课时不受影响。',
   'store-unavailable': '应用商店暂时没有响应，请稍后再试。',
 };

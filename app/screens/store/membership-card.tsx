@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Gradient } from '@/components/gradient';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
+import { useIsNarrowScreen } from '@/components/use-screen-size';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useWallet } from '@/contexts/account-context';
 import {
@@ -22,11 +23,17 @@ const BENEFITS = ['books', 'exercises', 'sessions'] as const;
 /** What a membership gives, and the state of the user's own. */
 export function MembershipCard(): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Gradient tone="words" style={styles.card}>
       <Row gap="sm">
         <Column gap="sm" isFlexible>
-          <AppText role="heading" variant="display" color={colors.textOnBright}>
+          <AppText
+            role="heading"
+            variant="display"
+            color={colors.textOnBright}
+            maxFontSizeMultiplier={1}
+          >
             Oriole Plus
           </AppText>
           {BENEFITS.map((benefit) => (
@@ -38,7 +45,9 @@ export function MembershipCard(): ReactElement {
             </Row>
           ))}
         </Column>
-        <Icon name="diamond" size={72} />
+        <View style={isNarrow && styles.corner}>
+          <Icon name="diamond" size={isNarrow ? 44 : 72} />
+        </View>
       </Row>
       <MembershipStatus />
     </Gradient>
@@ -74,6 +83,7 @@ function MembershipStatus(): ReactElement | null {
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.gutter, borderRadius: radii.tile },
   benefit: { flex: 1 },
+  corner: { position: 'absolute', top: 0, right: 0 },
   status: {
     padding: spacing.md,
     borderRadius: radii.control,

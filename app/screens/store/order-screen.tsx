@@ -71,7 +71,9 @@ function CheckoutResult({
   };
 
   return (
-    <OrderFrame footer={<CheckoutActions state={state} onRetry={checkAgain} />}>
+    <OrderFrame
+      footer={state !== 'confirming' && <CheckoutActions state={state} onRetry={checkAgain} />}
+    >
       <OrderStatus state={state} />
       {order && state === 'paid' && <NewBalance product={order.product} />}
       {order && <OrderDetails order={order} />}
@@ -151,20 +153,12 @@ function DetailRow({ label, value }: { label: string; value: string }): ReactEle
   );
 }
 
-function CheckoutActions({
-  state,
-  onRetry,
-}: {
-  state: OrderState;
-  onRetry(): void;
-}): ReactElement | null {
+function CheckoutActions({ state, onRetry }: { state: OrderState; onRetry(): void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const leaveStore = (): void => navigation.dispatch(StackActions.pop(CHECKOUT_SCREEN_COUNT));
 
   switch (state) {
-    case 'confirming':
-      return null;
     case 'unconfirmed':
       return <Button label={t('store.checkAgain')} onPress={onRetry} />;
     case 'paid':

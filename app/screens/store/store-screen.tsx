@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -25,12 +25,15 @@ import { useNow } from '@/hooks/use-now';
 import { MembershipCard } from './membership-card';
 import { ProductPicker } from './product-picker';
 
-export function StoreScreen(): ReactElement {
+/** `product` is selected at first. */
+type StoreScreenProps = StaticScreenProps<{ product: Product } | undefined>;
+
+export function StoreScreen({ route }: StoreScreenProps): ReactElement {
   const { t } = useTranslation();
   const canPurchase = useDependencies().billing !== null;
   const latestOrders = useOrders(1);
   const checkout = useCheckout();
-  const [product, setProduct] = useState<Product>('member_year');
+  const [product, setProduct] = useState(route.params?.product ?? 'member_year');
 
   const footer = canPurchase ? (
     <Column gap="sm">

@@ -68,7 +68,14 @@ test('purchase', async ({ phone }) => {
   await phone.expectText(t('store.states.pending.hint', { minutes: 15 }));
   await phone.captureScreen('order', 'pending');
   await phone.pressButton(t('common.back'));
+
+  await phone.pressButton(t('store.pay', { price: '¥' }));
+  await phone.expectText('Approve the payment');
   await phone.setOffline(true);
+  await phone.pressButton('Approve the payment');
+  await phone.expectText(t('store.states.unconfirmed.title'));
+  await phone.captureScreen('order', 'offline');
+  await phone.pressButton(t('common.back'));
   await phone.captureScreen('store', 'offline');
 });
 
