@@ -27,9 +27,9 @@ export const stats = {
   dueReviewsHint: 'Each word counts once, at its next review',
   dayReviews: '{{day}}: {{count}} reviews',
   dayReviews_one: '{{day}}: 1 review',
-  ratings: "Your tutors' ratings",
-  ratingsHint: 'Your last {{count}} sessions, out of {{max}}',
-  ratingsHint_one: 'Your last session, out of {{max}}',
+  ratings: 'Ratings from your tutors',
+  ratingsHint: 'Last {{count}} sessions, rated 1 to {{max}}',
+  ratingsHint_one: 'Last session, rated 1 to {{max}}',
   ratingHistory: '{{skill}}, oldest first: {{ratings}}',
   skills: { fluency: 'Fluency', pronunciation: 'Pronunciation', vocabulary: 'Vocabulary' },
 };

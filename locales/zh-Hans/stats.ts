@@ -2,7 +2,7 @@ export const stats = {
   title: '学习统计',
   weekMinutes: '本周 {{count, grouped}} 分钟',
   emptyTitle: '还没有学习记录',
-  emptyHint: '先背几个单词，你的进步会显示在这里',
+  emptyHint: '背几个单词，就能看到你的进步',
   today: '今天',
   dailyMinutes: '每日学习分钟',
   range: '{{count}} 天',

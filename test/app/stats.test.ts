@@ -92,7 +92,7 @@ describe('Stats', () => {
       'Stage 2: 1 word',
       '2 Mar: 1 review',
     ]) {
-      expect(app.getByLabelText(label)).toBeTruthy();
+      expect(await app.findByLabelText(label)).toBeTruthy();
     }
   });
 
@@ -124,13 +124,13 @@ describe('Stats', () => {
 
     await app.device.setOnline(false);
 
-    await waitFor(() => expect(app.queryByText("Your tutors' ratings")).toBeNull());
+    await waitFor(() => expect(app.queryByText('Ratings from your tutors')).toBeNull());
   });
 
   it('has no ratings chart without feedback', async () => {
     const app = await openStats();
 
-    expect(app.queryByText("Your tutors' ratings")).toBeNull();
+    expect(app.queryByText('Ratings from your tutors')).toBeNull();
   });
 });
 
@@ -153,7 +153,7 @@ describe('Study plan', () => {
     await app.pressButton('Save');
     await app.findByLabelText('40 days to your exam');
 
-    await app.pressButton('Study 15 a day from tomorrow');
+    await app.pressButton('Switch to 15 a day');
 
     expect(await app.findByText(/^You're on track/)).toBeTruthy();
   });
@@ -168,7 +168,7 @@ describe('Study plan', () => {
 
   it('suggests a scenario once the goal is English at work', async () => {
     const app = await openPlan();
-    await app.findByText('Listening · Picked for you today');
+    await app.findByText("Listening · Today's pick");
 
     await app.pressButton(/Goal/);
     await app.pressRadio(/English at work/);

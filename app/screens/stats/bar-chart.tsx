@@ -24,7 +24,7 @@ interface BarChartProps {
 const PLOT_HEIGHT = 104;
 const LABEL_HEIGHT = 22;
 /** Wider than a narrow bar's column, so that its label is not cut. */
-const LABEL_WIDTH = 64;
+const LABEL_WIDTH = 72;
 const MIN_BAR_HEIGHT = 3;
 const BAR_WIDTH_RATIO = 0.64;
 /** With more bars than this, only the highlighted one shows its value. */
@@ -93,11 +93,11 @@ interface BarColumnProps {
 /** The labels and the touch target that lie over one bar. */
 function BarColumn(props: BarColumnProps): ReactElement {
   const { bar, valueHeight, isHighlighted, isValueShown, onPress } = props;
-  const renderLabel = (text: string | number, bottom: number): ReactElement => (
+  const renderLabel = (text: string | number, bottom: number, isStrong: boolean): ReactElement => (
     <AppText
       variant="tag"
-      face={isHighlighted ? 'bold' : 'regular'}
-      color={isHighlighted ? colors.text : colors.textSecondary}
+      face={isStrong ? 'semibold' : 'regular'}
+      color={isStrong ? colors.text : colors.textSecondary}
       maxFontSizeMultiplier={1.1}
       isCentered
       style={[styles.label, { bottom }]}
@@ -112,8 +112,8 @@ function BarColumn(props: BarColumnProps): ReactElement {
       onPress={onPress}
       style={styles.column}
     >
-      {isValueShown && renderLabel(bar.value, LABEL_HEIGHT + valueHeight + 3)}
-      {bar.axisLabel !== null && renderLabel(bar.axisLabel, 0)}
+      {isValueShown && renderLabel(bar.value, LABEL_HEIGHT + valueHeight + 3, true)}
+      {bar.axisLabel !== null && renderLabel(bar.axisLabel, 0, isHighlighted)}
     </Pressable>
   );
 }

@@ -14,6 +14,8 @@ import { BarChart } from './bar-chart';
 import { StepperRow } from './stepper-row';
 
 const WEEK_DAY_COUNT = 7;
+/** Away from the edges and each other, so that the dates fit on a narrow phone. */
+const MONTH_LABEL_INDEXES = [4, 14, 24];
 
 export function MinutesCard({ today, dailyMinutes }: Stats): ReactElement {
   const { t } = useTranslation();
@@ -29,8 +31,7 @@ export function MinutesCard({ today, dailyMinutes }: Stats): ReactElement {
 
   const getAxisLabel = (date: string, index: number): string | null => {
     if (isWeek) return date === today ? t('stats.today') : formatDate(date, 'weekday');
-    // Every seventh day, away from the edges where a date would not fit.
-    return index % WEEK_DAY_COUNT === 4 ? formatDate(date, 'day') : null;
+    return MONTH_LABEL_INDEXES.includes(index) ? formatDate(date, 'day') : null;
   };
   const bars = days.map(({ date, value }, index) => ({
     value,

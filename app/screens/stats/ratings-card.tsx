@@ -1,10 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
 import { AppText } from '@/components/app-text';
-import { Row, Spacer } from '@/components/layout';
+import { Column, Row, Spacer } from '@/components/layout';
 import { colors, gradients } from '@/constants/theme';
 import {
   type Feedback,
@@ -77,7 +76,8 @@ function RatingLine({ skill, ratings }: { skill: RatedSkill; ratings: number[] }
   }));
 
   return (
-    <View
+    <Column
+      gap="xs"
       accessible
       role="img"
       aria-label={t('stats.ratingHistory', { skill: name, ratings: ratings.join(', ') })}
@@ -107,6 +107,6 @@ function RatingLine({ skill, ratings }: { skill: RatedSkill; ratings: number[] }
           );
         })}
       </Svg>
-    </View>
+    </Column>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Deferred } from '@/components/deferred';
 import { EmptyState } from '@/components/empty-state';
 import { BadgeHeader } from '@/components/headers';
 import { QueryView } from '@/components/query-view';
@@ -53,13 +54,15 @@ function StudyCards(stats: Stats): ReactElement {
     <>
       <MinutesCard {...stats} />
       <TotalCards {...stats} />
-      <CheckInCalendar {...stats} />
-      {stats.learnedCount > 0 && (
-        <>
-          <StageCard {...stats} />
-          <DueReviewsCard {...stats} />
-        </>
-      )}
+      <Deferred>
+        <CheckInCalendar {...stats} />
+        {stats.learnedCount > 0 && (
+          <>
+            <StageCard {...stats} />
+            <DueReviewsCard {...stats} />
+          </>
+        )}
+      </Deferred>
     </>
   );
 }

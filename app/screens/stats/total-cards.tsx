@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
@@ -9,6 +9,9 @@ import { IconBadge } from '@/components/icon-badge';
 import { Row } from '@/components/layout';
 import { colors, spacing, type Tone } from '@/constants/theme';
 import type { Stats } from '@/services/stats/stats-service';
+
+/** The longest word of a label. With less room, the text moves below the badge instead of breaking it. */
+const MIN_TEXT_WIDTH = 59;
 
 export function TotalCards(stats: Stats): ReactElement {
   const { t } = useTranslation();
@@ -55,10 +58,13 @@ interface TotalCardProps {
 
 function TotalCard({ icon, tone, label, value }: TotalCardProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <Card accessible aria-label={`${label} ${value ?? t('stats.noScore')}`} style={styles.card}>
-      <IconBadge icon={icon} tone={tone} size={38} />
-      <View style={styles.text}>
+      <View style={styles.badge}>
+        <IconBadge icon={icon} tone={tone} size={38} />
+      </View>
+      <View style={{ flexGrow: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}>
         <AppText variant="figure" maxFontSizeMultiplier={1}>
           {value ?? '–'}
         </AppText>
@@ -72,6 +78,7 @@ function TotalCard({ icon, tone, label, value }: TotalCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'stretch' },
-  card: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.md },
-  text: { flex: 1 },
+  card: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 10, padding: spacing.md },
+  // Centres the badge on the figure and one line, so that cards stay aligned when a label wraps.
+  badge: { paddingTop: 6 },
 });
