@@ -1,7 +1,7 @@
 export const account = {
   title: 'Delete account',
   heading: "This can't be undone",
-  hint: 'You are deleting the account for {{contact}}.',
+  hint: 'You are deleting the account for',
   lossesHeading: 'What you will lose',
   membership: 'Membership until {{date}}',
   credits: '{{count}} session credits',
@@ -21,7 +21,7 @@ export const account = {
   },
   delete: 'Delete my account',
   keep: 'Keep my account',
-  confirmTitle: 'Delete your account for good?',
+  confirmTitle: 'Delete your account?',
   confirmMessage: 'Signing in again later starts a new, empty account.',
   confirm: 'Delete for good',
   deleted: 'Your account has been deleted.',

@@ -2,11 +2,11 @@ export const legal = {
   updatedOn: 'Last updated {{date}}',
   help: {
     title: 'Help',
-    summary: 'Answers to common questions. Tap one to open it.',
+    summary: 'Tap a question to see its answer.',
     sections: [
       {
         heading: 'When do words come back for review?',
-        body: 'Each Know moves a word one stage on. It returns after 5 minutes, 30 minutes, 12 hours, then 1, 2, 4, 7 and 15 days. Pass the 15-day review and it is mastered.\nVague keeps the stage and brings the word back in 12 hours. Forgot returns it to the first stage.',
+        body: 'Each "Know" moves a word up one stage. It returns after 5 minutes, 30 minutes, 12 hours, then 1, 2, 4, 7 and 15 days. Pass the 15-day review and it is mastered.\n"Vague" keeps the stage and brings the word back in 12 hours. "Forgot" returns it to the first stage.',
       },
       {
         heading: "Why can't I check in?",

@@ -1,14 +1,14 @@
 export const account = {
   title: '注销账号',
   heading: '注销后无法恢复',
-  hint: '即将注销的账号：{{contact}}',
+  hint: '即将注销的账号',
   lossesHeading: '你将失去',
-  membership: '有效期至 {{date}} 的会员',
+  membership: '会员（{{date}}到期）',
   credits: '{{count}} 节外教课时',
   notRefunded: '注销账号不会退还费用',
   learner: {
     records: '全部学习记录',
-    recordsHint: '单词进度、打卡、成绩、草稿和下载',
+    recordsHint: '单词、打卡、成绩、草稿和下载',
     sessions: '你的外教课',
     sessionsHint: '已预约的课程将取消，聊天和反馈将删除',
   },

@@ -10,5 +10,5 @@ export const reminders = {
   sessionsOn: '每节课开始前 {{minutes}} 分钟',
   sessionsUndetermined: '点按以允许通知',
   off: '已关闭',
-  denied: '莺语的通知权限已关闭，暂时无法提醒你。',
+  denied: '通知权限已关闭，莺语无法提醒你。',
 };

@@ -22,7 +22,7 @@ export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const contact = useSetting('signedInUser')?.contact ?? '';
-  const deletion = useAccountDeletion();
+  const { requestDeletion, isDeleting } = useAccountDeletion();
 
   return (
     <Screen header={<BackHeader title={t('account.title')} />}>
@@ -32,7 +32,10 @@ export function DeleteAccountScreen(): ReactElement {
           {t('account.heading')}
         </AppText>
         <AppText color={colors.textSecondary} isCentered>
-          {t('account.hint', { contact: formatContact(contact) })}
+          {t('account.hint')}
+        </AppText>
+        <AppText variant="label" isCentered>
+          {formatContact(contact)}
         </AppText>
       </Column>
       <SectionHeading title={t('account.lossesHeading')} />
@@ -42,13 +45,13 @@ export function DeleteAccountScreen(): ReactElement {
       <Button
         variant="destructive"
         label={t('account.delete')}
-        isBusy={deletion.isPending}
-        onPress={() => deletion.mutate()}
+        isBusy={isDeleting}
+        onPress={requestDeletion}
       />
       <Button
         variant="secondary"
         label={t('account.keep')}
-        isDisabled={deletion.isPending}
+        isDisabled={isDeleting}
         onPress={navigation.goBack}
       />
     </Screen>

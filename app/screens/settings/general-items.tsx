@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuItem } from '@/components/menu';
+import { Icon } from '@/components/icon';
+import { MenuRow } from '@/components/menu';
+import { Touchable } from '@/components/touchable';
+import { colors } from '@/constants/theme';
 import { useSetting, useSettingsStore } from '@/contexts/settings-context';
 import { languageSchema } from '@/domain/language';
 import { useDateFormat } from '@/hooks/use-date-format';
@@ -38,19 +41,20 @@ export function SyncItem(): ReactElement {
   const describeStatus = (): string => {
     if (isSyncing || lastSyncedAt === null) return t('settings.sync.syncing');
     if (rejectedCount > 0) return t('settings.sync.rejected', { count: rejectedCount });
-    if (pendingCount > 0) return t('settings.sync.pending', { count: pendingCount });
-    if (error) return getErrorMessage(t, error);
+    const problems = [
+      pendingCount > 0 && t('settings.sync.pending', { count: pendingCount }),
+      error && getErrorMessage(t, error),
+    ].filter(Boolean);
+    if (problems.length > 0) return problems.join('\n');
     const time = `${formatDate(lastSyncedAt, 'day')} ${formatDate(lastSyncedAt, 'time')}`;
     return t('settings.sync.synced', { time });
   };
 
   return (
-    <MenuItem
-      icon="sync"
-      tone="tutor"
-      title={t('settings.sync.title')}
-      detail={describeStatus()}
-      onPress={syncNow}
-    />
+    <Touchable onPress={syncNow}>
+      <MenuRow icon="cloud" tone="tutor" title={t('settings.sync.title')} detail={describeStatus()}>
+        <Icon name="refresh" color={colors.textSecondary} />
+      </MenuRow>
+    </Touchable>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
+import { Deferred } from '@/components/deferred';
 import { BadgeHeader, SectionHeading } from '@/components/headers';
 import { Menu } from '@/components/menu';
 import { Screen } from '@/components/screen';
@@ -42,25 +43,27 @@ export function SettingsScreen(): ReactElement {
       }
     >
       {isLearner && <StudySection />}
-      <ReminderSection />
-      <SectionHeading title={t('settings.appSection')} />
-      <Menu>
-        {isLearner && <NameItem />}
-        <LanguageItem />
-        {isLearner && <DownloadsItem />}
-        {isLearner && <SyncItem />}
-      </Menu>
-      <SectionHeading title={t('settings.aboutSection')} />
-      <AboutMenu />
-      <Button
-        variant="secondary"
-        label={t('auth.signOut')}
-        isBusy={signOut.isPending}
-        onPress={() => signOut.mutate()}
-      />
-      <AppText variant="caption" color={colors.textSecondary} isCentered>
-        {t('settings.version', { version: appVersion })}
-      </AppText>
+      <Deferred>
+        <ReminderSection />
+        <SectionHeading title={t('settings.appSection')} />
+        <Menu>
+          {isLearner && <NameItem />}
+          <LanguageItem />
+          {isLearner && <DownloadsItem />}
+          {isLearner && <SyncItem />}
+        </Menu>
+        <SectionHeading title={t('settings.aboutSection')} />
+        <AboutMenu />
+        <Button
+          variant="secondary"
+          label={t('auth.signOut')}
+          isBusy={signOut.isPending}
+          onPress={() => signOut.mutate()}
+        />
+        <AppText variant="caption" color={colors.textSecondary} isCentered>
+          {t('settings.version', { version: appVersion })}
+        </AppText>
+      </Deferred>
     </Screen>
   );
 }
