@@ -1,5 +1,5 @@
 import { type QueryFilters, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useDependencies } from '@/contexts/dependencies-context';
 import type { QueryState } from '@/domain/query-state';
@@ -19,12 +19,17 @@ export function useOpenedAccount(uid: string): QueryState<Account> {
   const [error, setError] = useState<Error | null>(null);
   const showErrorToast = useErrorToast();
   const close = useEffectEvent((opened: Account) => closeAccount(opened).catch(showErrorToast));
+  const closingRef = useRef(Promise.resolve());
 
   useEffect(() => {
     if (error) return;
-    const opening = openAccount(dependencies, uid);
+    // Fast Refresh reruns this effect, and expo-sqlite would reuse the connection that is closing.
+    const opening = closingRef.current.then(() => openAccount(dependencies, uid));
     opening.then(setAccount, setError);
-    return () => void opening.then((opened) => close(opened), setError);
+    return () => {
+      setAccount(undefined);
+      closingRef.current = opening.then((opened) => close(opened), setError);
+    };
   }, [dependencies, uid, error]);
 
   useEffect(() => {
