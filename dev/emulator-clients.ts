@@ -1,5 +1,6 @@
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectFirestoreLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { createFirebaseClients, type FirebaseClients } from '@/services/firebase/clients';
@@ -20,9 +21,10 @@ export function createEmulatorClients({
   projectId = PROJECT_ID,
 }: EmulatorClientOptions): FirebaseClients {
   const clients = createFirebaseClients({ projectId, apiKey: 'emulator' }, persistence, appName);
-  const { auth, firestore, functions } = clients;
+  const { auth, firestore, firestoreLite, functions } = clients;
   connectAuthEmulator(auth, `http://${host}:${AUTH_PORT}`, { disableWarnings: true });
   connectFirestoreEmulator(firestore, host, FIRESTORE_PORT);
+  connectFirestoreLiteEmulator(firestoreLite, host, FIRESTORE_PORT);
   connectFunctionsEmulator(functions, host, FUNCTIONS_PORT);
   return {
     ...clients,

@@ -1,4 +1,4 @@
-import { collection, doc, getDocFromServer, getDocsFromServer, query, where } from 'firebase/firestore';
+import { collection, doc, getDoc, getDocs, query, where } from 'firebase/firestore/lite';
 import { z } from 'zod';
 
 import { AppError, hasReason } from '@/domain/app-error';
@@ -17,7 +17,7 @@ import { writingTaskSchema } from '@/domain/content/writing-task';
 
 import type { SqlReader, Transaction } from '../database/database';
 import { getLocalValue, type LocalValue, setLocalValue } from '../database/local-values';
-import { requestServer } from '../firebase/requests';
+import { DOWNLOAD_TIMEOUT_MS, requestServer } from '../firebase/requests';
 import type { UserStorage } from '../user-storage';
 import { fetchDictionary, replaceDictionary } from './dictionary-download';
 
@@ -44,8 +44,8 @@ function getCatalogVersionValue(name: CatalogName): LocalValue<number> {
 }
 
 async function fetchManifest(storage: UserStorage): Promise<Manifest> {
-  const reference = doc(storage.firebase.firestore, MANIFEST_PATH);
-  const snapshot = await requestServer(storage, () => getDocFromServer(reference));
+  const reference = doc(storage.firebase.firestoreLite, MANIFEST_PATH);
+  const snapshot = await requestServer(storage, () => getDoc(reference));
   if (!snapshot.exists()) throw new AppError('content-unavailable');
   return manifestSchema.parse(snapshot.data());
 }
@@ -57,10 +57,10 @@ async function fetchCatalogUpdate(
   manifest: Manifest,
 ): Promise<CatalogUpdate> {
   const changedItems = query(
-    collection(storage.firebase.firestore, name),
+    collection(storage.firebase.firestoreLite, name),
     where('publishedAt', '>', storedVersion),
   );
-  const { docs } = await requestServer(storage, () => getDocsFromServer(changedItems));
+  const { docs } = await requestServer(storage, () => getDocs(changedItems), DOWNLOAD_TIMEOUT_MS);
   const items = docs.map((item) => CATALOG_SCHEMAS[name].parse({ ...item.data(), id: item.id }));
   return { name, items, version: manifest.catalogVersions[name] };
 }
@@ -130,9 +130,9 @@ export async function fetchContentDetail<T>(
   collectionPath: string,
   schema: z.ZodType<T>,
 ): Promise<T> {
-  const reference = doc(storage.firebase.firestore, collectionPath, DETAIL_DOCUMENT_ID);
+  const reference = doc(storage.firebase.firestoreLite, collectionPath, DETAIL_DOCUMENT_ID);
   try {
-    const snapshot = await requestServer(storage, () => getDocFromServer(reference));
+    const snapshot = await requestServer(storage, () => getDoc(reference));
     return schema.parse(snapshot.data());
   } catch (error) {
     throw hasReason(error, 'forbidden') ? new AppError('locked', {}, error) : error;

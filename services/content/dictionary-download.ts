@@ -1,24 +1,31 @@
-import { doc, getDocFromServer } from 'firebase/firestore';
+import { doc, getDoc } from 'firebase/firestore/lite';
 import { z } from 'zod';
 
 import { dictionaryChunkSchema, type Word, wordSchema } from '@/domain/content/word';
 import { normalizeSearchText } from '@/domain/text';
 
 import type { Transaction } from '../database/database';
-import { requestServer } from '../firebase/requests';
+import { DOWNLOAD_TIMEOUT_MS, requestServer } from '../firebase/requests';
 import type { UserStorage } from '../user-storage';
 
-/** The whole dictionary is a few megabytes, which a slow mobile connection needs time for. */
-const DOWNLOAD_TIMEOUT_MS = 90_000;
+/** Few enough that each request ends within its timeout, whatever the dictionary's size. */
+const PARALLEL_CHUNK_COUNT = 4;
 const entriesSchema = z.array(wordSchema);
 
+async function fetchChunk(storage: UserStorage, chunkId: string): Promise<Word[]> {
+  const reference = doc(storage.firebase.firestoreLite, 'dictionaryChunks', chunkId);
+  const snapshot = await requestServer(storage, () => getDoc(reference), DOWNLOAD_TIMEOUT_MS);
+  const { entriesJson } = dictionaryChunkSchema.parse(snapshot.data());
+  return entriesSchema.parse(JSON.parse(entriesJson));
+}
+
 export async function fetchDictionary(storage: UserStorage, chunkIds: string[]): Promise<Word[][]> {
-  const fetchChunk = async (chunkId: string): Promise<Word[]> => {
-    const reference = doc(storage.firebase.firestore, 'dictionaryChunks', chunkId);
-    const { entriesJson } = dictionaryChunkSchema.parse((await getDocFromServer(reference)).data());
-    return entriesSchema.parse(JSON.parse(entriesJson));
-  };
-  return requestServer(storage, () => Promise.all(chunkIds.map(fetchChunk)), DOWNLOAD_TIMEOUT_MS);
+  const chunks: Word[][] = [];
+  for (let offset = 0; offset < chunkIds.length; offset += PARALLEL_CHUNK_COUNT) {
+    const groupIds = chunkIds.slice(offset, offset + PARALLEL_CHUNK_COUNT);
+    chunks.push(...(await Promise.all(groupIds.map((chunkId) => fetchChunk(storage, chunkId)))));
+  }
+  return chunks;
 }
 
 export async function replaceDictionary(transaction: Transaction, chunks: Word[][]): Promise<void> {

@@ -9,13 +9,18 @@ import type { AppDependencies } from '../dependencies';
 import { withTimeout } from '../timeout';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+/** For a response of up to about 500 kB, which a slow mobile connection needs time for. */
+export const DOWNLOAD_TIMEOUT_MS = 30_000;
 
 export type ServerAccess = Pick<AppDependencies, 'firebase' | 'deviceStatus'>;
 
 const REASONS_BY_CODE: Record<string, string> = {
   'permission-denied': 'forbidden',
   unauthenticated: 'signed-out',
+  'deadline-exceeded': 'timeout',
   unavailable: 'unreachable',
+  // Firestore Lite reports a failed connection as `unknown`.
+  unknown: 'unreachable',
   'auth/network-request-failed': 'unreachable',
   'functions/deadline-exceeded': 'timeout',
   // The Functions SDK reports a failed connection as `internal`.

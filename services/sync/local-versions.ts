@@ -1,7 +1,10 @@
+import { z } from 'zod';
+
 import { type RecordVersion, resolveConflict, type UnsyncedVersion } from '@/domain/sync-conflict';
 import { USER_COLLECTIONS, type UserCollection } from '@/domain/user-collections';
 
 import type { SqlReader, Transaction } from '../database/database';
+import { getLocalValue, type LocalValue, setLocalValue } from '../database/local-values';
 
 export interface PendingWrite extends UnsyncedVersion {
   collection: UserCollection;
@@ -45,12 +48,41 @@ export async function countUnsyncedRows(reader: SqlReader): Promise<UnsyncedCoun
   return counts ?? { pendingCount: 0, rejectedCount: 0 };
 }
 
+/** The `updatedAt` of the draft's version that this phone sent last, acknowledged or not. */
+function getSentDraftValue(id: string): LocalValue<number> {
+  return { key: `sentDraft/${id}`, schema: z.number() };
+}
+
+export async function markDraftsSent(
+  transaction: Transaction,
+  drafts: PendingWrite[],
+): Promise<void> {
+  for (const { id, updatedAt } of drafts) {
+    await setLocalValue(transaction, getSentDraftValue(id), updatedAt);
+  }
+}
+
+/** Acknowledges this phone's own drafts whose reply was lost, so that they are no conflict. */
+async function acknowledgeSentDrafts(
+  transaction: Transaction,
+  remoteDrafts: RecordVersion[],
+): Promise<void> {
+  for (const { id, updatedAt } of remoteDrafts) {
+    if ((await getLocalValue(transaction, getSentDraftValue(id))) !== updatedAt) continue;
+    await transaction.run('UPDATE writingDrafts SET serverUpdatedAt = ? WHERE id = ?', [
+      updatedAt,
+      id,
+    ]);
+  }
+}
+
 /** Stores `remoteVersions`, resolving each against an unsynced local edit where there is one. */
 export async function mergeRemoteVersions(
   transaction: Transaction,
   collection: UserCollection,
   remoteVersions: RecordVersion[],
 ): Promise<void> {
+  if (collection === 'writingDrafts') await acknowledgeSentDrafts(transaction, remoteVersions);
   const unsyncedRows = await transaction.getAll<UnsyncedRow>(
     `SELECT * FROM ${selectUnsyncedRows([collection])} WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(remoteVersions.map(({ id }) => id))],

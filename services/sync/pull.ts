@@ -2,20 +2,20 @@ import {
   collection,
   documentId,
   type DocumentSnapshot,
-  getDocsFromServer,
+  getDocs,
   limit,
   orderBy,
   query,
   startAfter,
   Timestamp,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { z } from 'zod';
 
 import type { RecordVersion } from '@/domain/sync-conflict';
 import { USER_COLLECTION_SCHEMAS, type UserCollection } from '@/domain/user-collections';
 
 import { getLocalValue, type LocalValue, setLocalValue } from '../database/local-values';
-import { requestServer } from '../firebase/requests';
+import { DOWNLOAD_TIMEOUT_MS, requestServer } from '../firebase/requests';
 import type { UserStorage } from '../user-storage';
 import { mergeRemoteVersions } from './local-versions';
 
@@ -50,20 +50,17 @@ async function pullPage(storage: UserStorage, name: UserCollection): Promise<num
   const cursorValue: LocalValue<Cursor> = { key: `syncCursor/${name}`, schema: cursorSchema };
   const cursor = await getLocalValue(database, cursorValue);
   const pageQuery = query(
-    collection(firebase.firestore, 'users', uid, name),
+    collection(firebase.firestoreLite, 'users', uid, name),
     orderBy('syncedAt'),
     orderBy(documentId()),
     ...(cursor ? [startAfter(new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.id)] : []),
     limit(PAGE_SIZE),
   );
-  const { docs } = await requestServer(storage, () => getDocsFromServer(pageQuery));
-
-  // The SDK overlays a timed-out write that it still holds; such a document has no `syncedAt`.
-  const snapshots = docs.filter(({ metadata }) => !metadata.hasPendingWrites);
-  const lastSnapshot = snapshots.at(-1);
+  const { docs } = await requestServer(storage, () => getDocs(pageQuery), DOWNLOAD_TIMEOUT_MS);
+  const lastSnapshot = docs.at(-1);
   if (!lastSnapshot) return 0;
 
-  const versions = snapshots.map((snapshot) => parseRemoteVersion(name, snapshot));
+  const versions = docs.map((snapshot) => parseRemoteVersion(name, snapshot));
   await database.write('user', async (transaction) => {
     await mergeRemoteVersions(transaction, name, versions);
     await setLocalValue(transaction, cursorValue, createCursor(lastSnapshot));
@@ -71,15 +68,18 @@ async function pullPage(storage: UserStorage, name: UserCollection): Promise<num
   return docs.length;
 }
 
+async function pullCollection(storage: UserStorage, name: UserCollection): Promise<void> {
+  let documentCount = PAGE_SIZE;
+  while (documentCount === PAGE_SIZE) documentCount = await pullPage(storage, name);
+}
+
 /** Downloads and merges every document of `names` that changed since the last pull. */
 export async function pullCollections(
   storage: UserStorage,
   names: UserCollection[],
 ): Promise<void> {
-  await Promise.all(
-    names.map(async (name) => {
-      let documentCount = PAGE_SIZE;
-      while (documentCount === PAGE_SIZE) documentCount = await pullPage(storage, name);
-    }),
-  );
+  const pulls = names.map((name) => pullCollection(storage, name));
+  // A pull that outlived another's failure could store an old page over the next sync's rows.
+  await Promise.allSettled(pulls);
+  await Promise.all(pulls);
 }

@@ -2,10 +2,10 @@ import { minutesToMilliseconds } from 'date-fns';
 import {
   doc,
   type DocumentReference,
-  getDocFromServer,
+  getDoc,
   serverTimestamp,
   writeBatch,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 
 import { hasReason } from '@/domain/app-error';
 
@@ -14,6 +14,7 @@ import { requestServer } from '../firebase/requests';
 import type { UserStorage } from '../user-storage';
 import {
   listPendingWrites,
+  markDraftsSent,
   markWriteRejected,
   markWritesSynced,
   mergeRemoteVersions,
@@ -27,16 +28,24 @@ const BATCH_SIZE = 400;
 const MAX_CLOCK_SKEW_MS = minutesToMilliseconds(5);
 
 function getReference({ firebase, uid }: UserStorage, write: PendingWrite): DocumentReference {
-  return doc(firebase.firestore, 'users', uid, write.collection, write.id);
+  return doc(firebase.firestoreLite, 'users', uid, write.collection, write.id);
+}
+
+function isDraft(write: PendingWrite): boolean {
+  return write.collection === 'writingDrafts';
 }
 
 /** Returns false when the rules deny the batch. */
 async function commitBatch(storage: UserStorage, writes: PendingWrite[]): Promise<boolean> {
-  const batch = writeBatch(storage.firebase.firestore);
+  const batch = writeBatch(storage.firebase.firestoreLite);
   for (const write of writes) {
     const { data, updatedAt, isDeleted } = write;
     const fields = { ...data, updatedAt, isDeleted, syncedAt: serverTimestamp() };
     batch.set(getReference(storage, write), fields);
+  }
+  const drafts = writes.filter(isDraft);
+  if (drafts.length > 0) {
+    await storage.database.write('user', (transaction) => markDraftsSent(transaction, drafts));
   }
   try {
     await requestServer(storage, () => batch.commit());
@@ -50,9 +59,7 @@ async function commitBatch(storage: UserStorage, writes: PendingWrite[]): Promis
 
 /** Gives way to the server's version if that wins; otherwise sets `write` aside as rejected. */
 async function resolveDeniedWrite(storage: UserStorage, write: PendingWrite): Promise<void> {
-  const snapshot = await requestServer(storage, () =>
-    getDocFromServer(getReference(storage, write)),
-  );
+  const snapshot = await requestServer(storage, () => getDoc(getReference(storage, write)));
   const versions = snapshot.exists() ? [parseRemoteVersion(write.collection, snapshot)] : [];
   await storage.database.write('user', async (transaction) => {
     await mergeRemoteVersions(transaction, write.collection, versions);
@@ -80,7 +87,7 @@ export async function pushPendingWrites(storage: UserStorage): Promise<void> {
   let writes = await listPendingWrites(storage.database, BATCH_SIZE);
   while (writes.length > 0) {
     // The rules accept a later draft over another phone's text, so only a pull finds the conflict.
-    if (writes.some((write) => write.collection === 'writingDrafts')) {
+    if (writes.some(isDraft)) {
       await pullCollections(storage, ['writingDrafts']);
       writes = await listPendingWrites(storage.database, BATCH_SIZE);
     }

@@ -8,6 +8,7 @@ import type { Clock } from '../clock';
 import { updateContent } from '../content/content-service';
 import { updateWordLists } from '../content/word-list-service';
 import { type LocalValue, setLocalValue } from '../database/local-values';
+import { reconnectAfterOutages } from '../firebase/connectivity';
 import { toAppError } from '../firebase/requests';
 import { TaskQueue } from '../task-queue';
 import type { UserStorage } from '../user-storage';
@@ -16,7 +17,9 @@ import { pushPendingWrites } from './push';
 
 /** Edits within this time share one batch. */
 const PUSH_DELAY_MS = 10_000;
-const RETRY_DELAY_MS = 60_000;
+/** The delay doubles with each failure in a row. */
+const MIN_RETRY_DELAY_MS = 5000;
+const MAX_RETRY_DELAY_MS = 60_000;
 
 /** When the last full sync completed; absent until the first one on this phone. */
 export const LAST_SYNCED_AT: LocalValue<number> = { key: 'lastSyncedAt', schema: z.number() };
@@ -38,7 +41,11 @@ export class SyncEngine {
   private readonly queue = new TaskQueue();
   private pushTimer?: ReturnType<typeof setTimeout>;
   private retryTimer?: ReturnType<typeof setTimeout>;
-  private unsubscribe?: () => void;
+  private retryDelayMs = MIN_RETRY_DELAY_MS;
+  /** A full sync that has not started yet, and so also serves later requests. */
+  private queuedSync?: Promise<void>;
+  private unsubscribeStatus?: () => void;
+  private unsubscribeOutages?: () => void;
   private isStopped = false;
 
   constructor(
@@ -49,7 +56,8 @@ export class SyncEngine {
   /** Syncs now and on each reconnect or return to the foreground, and pushes on backgrounding. */
   start(): void {
     this.activity.setState({ hasStarted: true });
-    this.unsubscribe = this.storage.deviceStatus.subscribe((status, previous) => {
+    this.unsubscribeOutages = reconnectAfterOutages(this.storage);
+    this.unsubscribeStatus = this.storage.deviceStatus.subscribe((status, previous) => {
       const isBackgrounded = previous.isForeground && !status.isForeground;
       const isForegrounded = !previous.isForeground && status.isForeground;
       const isReconnected = !previous.isOnline && status.isOnline;
@@ -61,7 +69,8 @@ export class SyncEngine {
 
   stop(): void {
     this.isStopped = true;
-    this.unsubscribe?.();
+    this.unsubscribeStatus?.();
+    this.unsubscribeOutages?.();
     clearTimeout(this.pushTimer);
     clearTimeout(this.retryTimer);
   }
@@ -82,7 +91,9 @@ export class SyncEngine {
   /** Pulls, pushes and updates the downloaded content. */
   syncAll(): Promise<void> {
     const { storage, clock } = this;
-    return this.runTask(async () => {
+    this.queuedSync ??= this.runTask(async () => {
+      this.queuedSync = undefined;
+      clearTimeout(this.retryTimer);
       this.activity.setState({ error: null });
       await pullCollections(storage, USER_COLLECTIONS);
       await pushPendingWrites(storage);
@@ -91,7 +102,9 @@ export class SyncEngine {
       await storage.database.write('user', (transaction) =>
         setLocalValue(transaction, LAST_SYNCED_AT, clock.now()),
       );
+      this.retryDelayMs = MIN_RETRY_DELAY_MS;
     });
+    return this.queuedSync;
   }
 
   private runTask(task: () => Promise<void>): Promise<void> {
@@ -111,6 +124,7 @@ export class SyncEngine {
   private scheduleRetry(): void {
     clearTimeout(this.retryTimer);
     if (this.isStopped || !this.storage.deviceStatus.getState().isOnline) return;
-    this.retryTimer = setTimeout(() => void this.syncAll(), RETRY_DELAY_MS);
+    this.retryTimer = setTimeout(() => void this.syncAll(), this.retryDelayMs);
+    this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
   }
 }

@@ -1,6 +1,5 @@
 import { hoursToMilliseconds } from 'date-fns';
 import fc from 'fast-check';
-import { setLogLevel } from 'firebase/firestore';
 
 import type { Grade } from '@/domain/review';
 import type { Account } from '@/services/account';
@@ -18,9 +17,6 @@ import { createLearner, type LearnerOptions } from '@/test/support/learners';
 const HOUR = hoursToMilliseconds(1);
 const DAY = 24 * HOUR;
 const COLLECTIONS = ['wordProgress', 'starredWords', 'writingDrafts'] as const;
-
-// The SDK logs a warning for every denied batch.
-setLogLevel('error');
 
 /** Both phones start 30 days in the past, so that their clocks can advance without passing the server's. */
 async function openTwoPhones(options?: LearnerOptions) {

@@ -30,7 +30,7 @@ export interface SignedInUser extends TestUser {
 }
 
 export function createEmailAddress(): string {
-  return `${randomUUID()}@oriole.test`;
+  return `mei.${randomInt(36 ** 8).toString(36)}@oriole.test`;
 }
 
 export function createPhoneNumber(): string {
