@@ -1,4 +1,4 @@
-export const IDLE_TIMEOUT_MS = 60_000;
+const IDLE_TIMEOUT_MS = 60_000;
 
 /** Measures study time, which pauses `IDLE_TIMEOUT_MS` after the last activity. */
 export class StudyTimer {

@@ -16,7 +16,7 @@ function findChromium(): string {
   return executablePath;
 }
 
-export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${EXPO_PORT}`;
+const PREVIEW_URL = `http://${LOOPBACK_HOST}:${EXPO_PORT}`;
 
 export const BROWSER_OPTIONS = {
   executablePath: findChromium(),
