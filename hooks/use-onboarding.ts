@@ -27,6 +27,7 @@ interface Answers {
 export interface Onboarding {
   answers: Answers;
   changeAnswers(changes: Partial<Answers>): void;
+  /** The recommended book is first, so that the default choice is visible on any screen. */
   books: WordBook[];
   recommendedBook: WordBook | undefined;
   selectedBook: WordBook | undefined;
@@ -75,7 +76,7 @@ export function useOnboarding(): Onboarding {
   return {
     answers,
     changeAnswers: (changes) => setAnswers((current) => ({ ...current, ...changes })),
-    books,
+    books: recommendedBook ? [...new Set([recommendedBook, ...books])] : books,
     recommendedBook,
     selectedBook,
     step,

@@ -7,6 +7,7 @@ import { type ListPreview, matchPastedList } from '@/services/words/pasted-list-
 import { starWords } from '@/services/words/starred-word-service';
 
 import { type Action, useAction } from '../use-action';
+import { useTapGuard } from '../use-tap-guard';
 
 export interface PastedList {
   text: string;
@@ -18,11 +19,14 @@ export interface PastedList {
   newWordIds: string[];
   matching: Action<void, unknown>;
   addition: Action;
+  /** The buttons of the form and the preview share a position, so they share a guard. */
+  acceptTap(): boolean;
 }
 
 export function usePastedList(): PastedList {
   const { t } = useTranslation();
   const { showToast } = useOverlays();
+  const acceptTap = useTapGuard();
   const [text, setText] = useState('');
   const matching = useAction(({ database }) => matchPastedList(database, text));
   const result = matching.data;
@@ -52,5 +56,6 @@ export function usePastedList(): PastedList {
     newWordIds,
     matching,
     addition,
+    acceptTap,
   };
 }

@@ -1,7 +1,7 @@
 export const plan = {
   title: 'Study plan',
   wordsLeft: 'Words left',
-  daysLeft: 'Days to finish',
+  daysLeft: 'Days left',
   progress: 'Progress',
   settingsSection: 'Your plan',
   stage: 'Stage',
@@ -17,17 +17,17 @@ export const plan = {
     past: 'Your exam date has passed. Set the next one below.',
     finished: 'No new words are left after today. Keep up your reviews.',
     onTrack: "You're on track: {{quota}} a day is enough to finish before the exam.",
-    behind: 'To finish before the exam, you need {{quota}} new words a day.',
+    behind: 'To finish before the exam, learn {{quota}} new words a day from tomorrow.',
     unreachable:
       "Even {{quota}} a day won't finish this book in time. Mark the words you already know, or choose a shorter book.",
-    applyQuota: 'Study {{quota}} a day from tomorrow',
+    applyQuota: 'Switch to {{quota}} a day',
   },
   suggestion: {
     kinds: { listening: 'Listening', reading: 'Reading', scenario: 'Speaking' },
     reasons: {
-      level: 'Picked for you today',
-      weaker: 'Lift your lower score',
-      retry: 'Beat your best score',
+      level: "Today's pick",
+      weaker: 'Needs practice',
+      retry: 'Beat your best',
       goal: 'Towards your goal',
     },
   },

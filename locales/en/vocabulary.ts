@@ -1,6 +1,6 @@
 export const vocabulary = {
   mistakes: 'Mistake book',
-  mistakesHint: 'Retry the listening and reading questions you missed',
+  mistakesHint: 'Retry the questions you missed',
   lookup: {
     noEntry: "This word isn't in Oriole's dictionary. It may be a name or a rare word.",
     listen: 'Hear it',
@@ -66,9 +66,9 @@ export const vocabulary = {
   drills: {
     title: 'Drills',
     hint: 'Meanings, listening and spelling',
-    note: "Drills are extra practice. They don't change your reviews.",
+    note: "Drills don't change your review schedule.",
     kindHeading: 'Choose a drill',
-    sources: { today: 'Today', starred: 'My Words', forgotten: 'Forgotten' },
+    sources: { today: 'Today', starred: 'Starred', forgotten: 'Hardest' },
     emptyTitle: 'No words to drill yet',
     emptyHints: {
       today: 'The words you study today appear here.',
@@ -103,6 +103,7 @@ export const vocabulary = {
     finish: 'Results',
     resultTitle: '{{correct}} of {{total}} correct',
     perfectHint: 'Not a single miss. Well done!',
+    missedHint: 'Tap a word to look at it again.',
     missedHeading: 'Words to work on',
     retryMissed: 'Redo misses',
     again: 'Drill again',

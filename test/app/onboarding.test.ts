@@ -4,13 +4,29 @@ import { createUser } from '@/test/support/users';
 import { pressAsSecondTap } from '@/test/support/word-study';
 
 /** The profile has its name, stage and goal, so each step needs only Next. */
-async function openQuotaStep() {
+async function openBookStep() {
   const device = new TestDevice();
-  await device.signIn(await createUser());
+  await device.signIn(await createUser({ profile: { stage: 'junior_secondary', goal: 'exam' } }));
   const app = launchApp(device);
-  for (let stepIndex = 0; stepIndex < 3; stepIndex += 1) await app.pressButton('Next');
+  await app.pressButton('Next');
+  await app.pressButton('Next');
   return app;
 }
+
+async function openQuotaStep() {
+  const app = await openBookStep();
+  await app.findByText('For you');
+  await app.pressButton('Next');
+  return app;
+}
+
+it('lists the recommended book first', async () => {
+  const app = await openBookStep();
+
+  const [firstBook] = await app.findAllByRole('radio');
+
+  expect(firstBook).toHaveTextContent(/中考词汇For you/);
+});
 
 it('stays on the quota step after a double tap on Next', async () => {
   const app = await openQuotaStep();

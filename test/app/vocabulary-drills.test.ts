@@ -18,7 +18,7 @@ async function openLibraryDrills() {
       wordProgress: createWordRecords(['library'], createProgress({ stage: 3, lapses: 2 })),
     },
   });
-  await openDrills(app, 'Forgotten');
+  await openDrills(app, 'Hardest');
   return app;
 }
 
@@ -49,7 +49,7 @@ it("offers today's words", async () => {
 it('offers the starred words', async () => {
   const app = await launchAsLearner({ records: { starredWords: createStars(['apple', 'zoo']) } });
 
-  await openDrills(app, 'My Words');
+  await openDrills(app, 'Starred');
 
   expect(await app.findByText('apple, zoo')).toBeOnTheScreen();
 });
@@ -66,7 +66,7 @@ it('offers the most-forgotten words by lapses, without known words', async () =>
     },
   });
 
-  await openDrills(app, 'Forgotten');
+  await openDrills(app, 'Hardest');
 
   expect(await app.findByText('zoo, apple')).toBeOnTheScreen();
 });
@@ -74,7 +74,7 @@ it('offers the most-forgotten words by lapses, without known words', async () =>
 it('shows a hint when the source has no words', async () => {
   const app = await launchAsLearner();
 
-  await openDrills(app, 'My Words');
+  await openDrills(app, 'Starred');
 
   expect(await app.findByText('The words you star appear here.')).toBeOnTheScreen();
 });

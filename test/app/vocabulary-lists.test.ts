@@ -66,6 +66,16 @@ it('adds the previewed words to My Words', async () => {
   expect(await app.findByRole('button', { name: 'Review these 2 words' })).toBeOnTheScreen();
 });
 
+it('stays on the preview after a double tap on Check the list', async () => {
+  const app = await pasteList('apple, zoo');
+  await app.pressButton('Check the list');
+
+  await pressAsSecondTap(app, 'Add 2 words');
+  await app.pressButton('Back');
+
+  expect(await app.findByDisplayValue('apple, zoo')).toBeOnTheScreen();
+});
+
 it('names the limit and keeps the text of a list with 2,001 entries', async () => {
   const text = Array.from({ length: 2001 }, (_, index) =>
     `word${index}`.replace(/\d/g, (digit) => 'abcdefghij'.charAt(Number(digit))),

@@ -32,7 +32,7 @@ it('keeps the 30 learned words of a book after switching away and back', async (
   await app.pressButton(/^小学核心词汇/);
 
   expect(
-    await app.findByRole('button', { name: '小学核心词汇, 30 of 583 learned', selected: true }),
+    await app.findByRole('button', { name: '小学核心词汇, 30 of 583 words', selected: true }),
   ).toBeOnTheScreen();
 });
 

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Row } from '@/components/layout';
 import { Logo } from '@/components/logo';
+import { useIsNarrowScreen } from '@/components/use-screen-size';
 import { colors } from '@/constants/theme';
 import { useProfile } from '@/contexts/account-context';
 import { useDependencies } from '@/contexts/dependencies-context';
@@ -14,9 +15,6 @@ import type { DailyStatus } from '@/hooks/words/use-daily-status';
 
 import { StreakPill } from '../words/streak-pill';
 
-/** Below this window width the full-size greeting does not fit beside the streak. */
-const NARROW_WIDTH = 380;
-
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour < 4 || hour >= 18) return 'evening';
   return hour < 12 ? 'morning' : 'afternoon';
@@ -25,7 +23,7 @@ function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
 export function Greeting({ status }: { status: DailyStatus }): ReactElement {
   const { t } = useTranslation();
   const { displayName } = useProfile();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const hour = useDependencies().clock.toDate(useNow()).getHours();
   const step = getDailyStep(status);
 
@@ -37,6 +35,8 @@ export function Greeting({ status }: { status: DailyStatus }): ReactElement {
           role="heading"
           variant="figure"
           maxFontSizeMultiplier={1}
+          numberOfLines={1}
+          adjustsFontSizeToFit
           style={!isNarrow && { fontSize: 36, lineHeight: 40 }}
         >
           {t(`home.greetings.${getDayPeriod(hour)}`)}

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Gradient } from '@/components/gradient';
 import { Icon, type IconName } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
+import { useIsNarrowScreen } from '@/components/use-screen-size';
 import { colors, radii, shadows, spacing, type Tone } from '@/constants/theme';
-
-/** Below this window width, at normal text size, a title does not fit beside the full-size icon. */
-const NARROW_WIDTH = 380;
 
 export interface TileProps {
   title: string;
@@ -19,8 +17,7 @@ export interface TileProps {
 }
 
 export function Tile({ title, caption, icon, tone, onPress }: TileProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   return (
     <Touchable aria-label={`${title}, ${caption}`} onPress={onPress} style={styles.target}>
       <Gradient tone={tone} style={styles.tile}>
@@ -28,6 +25,8 @@ export function Tile({ title, caption, icon, tone, onPress }: TileProps): ReactE
           <AppText
             variant={isNarrow ? 'label' : 'subheading'}
             face="bold"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             color={colors.textOnBright}
           >
             {title}
@@ -36,7 +35,7 @@ export function Tile({ title, caption, icon, tone, onPress }: TileProps): ReactE
             {caption}
           </AppText>
         </View>
-        <Icon name={icon} size={isNarrow ? 22 : 38} />
+        <Icon name={icon} size={isNarrow ? 28 : 38} />
       </Gradient>
     </Touchable>
   );
@@ -46,7 +45,7 @@ const styles = StyleSheet.create({
   target: { flex: 1, borderRadius: radii.tile, boxShadow: shadows.raised },
   tile: {
     flexGrow: 1,
-    minHeight: 76,
+    minHeight: 72,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: 14,

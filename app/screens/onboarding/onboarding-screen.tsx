@@ -8,7 +8,9 @@ import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/layout';
 import { ProgressBar } from '@/components/progress-bar';
 import { Screen } from '@/components/screen';
+import { useIsShortScreen } from '@/components/use-screen-size';
 import { colors, spacing } from '@/constants/theme';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { type Onboarding, ONBOARDING_STEPS, useOnboarding } from '@/hooks/use-onboarding';
 import { useSignOut } from '@/hooks/use-sign-out';
 
@@ -21,6 +23,9 @@ export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const onboarding = useOnboarding();
   const { step, selectedBook, answers } = onboarding;
+  const isShort = useIsShortScreen();
+  // On a short screen the keyboard would push the footer over the name field.
+  const isFooterHidden = useIsKeyboardVisible() && isShort;
   const Step = STEP_COMPONENTS[step];
 
   return (
@@ -28,20 +33,22 @@ export function OnboardingScreen(): ReactElement {
       key={step}
       header={<StepHeader {...onboarding} />}
       footer={
-        <>
-          {(step === 'book' || step === 'quota') && selectedBook && (
-            <QuotaSummary wordCount={selectedBook.wordCount} dailyNew={answers.dailyNew} />
-          )}
-          <Button
-            label={step === 'quota' ? t('onboarding.start') : t('common.next')}
-            isDisabled={!onboarding.canContinue}
-            isBusy={onboarding.isSaving}
-            onPress={onboarding.goForward}
-          />
-        </>
+        !isFooterHidden && (
+          <>
+            {step === 'book' && !isShort && selectedBook && (
+              <QuotaSummary wordCount={selectedBook.wordCount} dailyNew={answers.dailyNew} />
+            )}
+            <Button
+              label={step === 'quota' ? t('onboarding.start') : t('common.next')}
+              isDisabled={!onboarding.canContinue}
+              isBusy={onboarding.isSaving}
+              onPress={onboarding.goForward}
+            />
+          </>
+        )
       }
     >
-      <Column gap="xs" style={styles.title}>
+      <Column gap="xs" style={!isShort && styles.title}>
         <AppText role="heading" variant="title" isCentered>
           {t(`onboarding.${step}.title`)}
         </AppText>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SectionHeading } from '@/components/headers';
 import { Column } from '@/components/layout';
 import { OptionCard } from '@/components/option-card';
 import { Tag } from '@/components/tag';
@@ -13,12 +14,14 @@ import { usePremiumLock } from '@/hooks/use-premium-lock';
 
 import { BookCover } from '../words/book-cover';
 import { QuotaPicker } from '../words/quota-picker';
+import { QuotaSummary } from '../words/quota-summary';
 import { GoalOptions, StageOptions } from './profile-options';
 
 export function ProfileStep({ answers, changeAnswers, isNameTooLong }: Onboarding): ReactElement {
   const { t } = useTranslation();
   return (
     <>
+      <SectionHeading title={t('onboarding.nameHeading')} />
       <TextField
         label={t('onboarding.name')}
         value={answers.name}
@@ -30,6 +33,7 @@ export function ProfileStep({ answers, changeAnswers, isNameTooLong }: Onboardin
           isNameTooLong ? t('onboarding.nameTooLong', { max: MAX_DISPLAY_NAME_LENGTH }) : null
         }
       />
+      <SectionHeading title={t('onboarding.stageHeading')} />
       <StageOptions value={answers.stage} onChange={(stage) => changeAnswers({ stage })} />
     </>
   );
@@ -78,8 +82,13 @@ export function BookStep({
   );
 }
 
-export function QuotaStep({ answers, changeAnswers }: Onboarding): ReactElement {
+export function QuotaStep({ answers, changeAnswers, selectedBook }: Onboarding): ReactElement {
   return (
-    <QuotaPicker value={answers.dailyNew} onChange={(dailyNew) => changeAnswers({ dailyNew })} />
+    <>
+      <QuotaPicker value={answers.dailyNew} onChange={(dailyNew) => changeAnswers({ dailyNew })} />
+      {selectedBook && (
+        <QuotaSummary wordCount={selectedBook.wordCount} dailyNew={answers.dailyNew} />
+      )}
+    </>
   );
 }

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { IconName } from '@/components/icon';
 import { IconBadge } from '@/components/icon-badge';
 import { Column } from '@/components/layout';
 import { OptionCard } from '@/components/option-card';
+import { useIsNarrowScreen } from '@/components/use-screen-size';
+import type { Tone } from '@/constants/theme';
 import { type Goal, goalSchema, type LearnerStage, learnerStageSchema } from '@/domain/profile';
 
 export const STAGE_BADGES = {
@@ -23,6 +26,10 @@ interface OptionsProps<Value> {
   onChange(value: Value): void;
 }
 
+function OptionBadge(badge: { icon: IconName; tone: Tone }): ReactElement {
+  return <IconBadge {...badge} size={useIsNarrowScreen() ? 40 : 52} />;
+}
+
 export function StageOptions({ value, onChange }: OptionsProps<LearnerStage>): ReactElement {
   const { t } = useTranslation();
   return (
@@ -32,7 +39,7 @@ export function StageOptions({ value, onChange }: OptionsProps<LearnerStage>): R
           key={stage}
           title={t(`common.stages.${stage}`)}
           subtitle={t(`onboarding.stageHints.${stage}`)}
-          leading={<IconBadge {...STAGE_BADGES[stage]} size={52} />}
+          leading={<OptionBadge {...STAGE_BADGES[stage]} />}
           isSelected={stage === value}
           onPress={() => onChange(stage)}
         />
@@ -50,7 +57,7 @@ export function GoalOptions({ value, onChange }: OptionsProps<Goal>): ReactEleme
           key={goal}
           title={t(`common.goals.${goal}`)}
           subtitle={t(`onboarding.goalHints.${goal}`)}
-          leading={<IconBadge {...GOAL_BADGES[goal]} size={52} />}
+          leading={<OptionBadge {...GOAL_BADGES[goal]} />}
           isSelected={goal === value}
           onPress={() => onChange(goal)}
         />

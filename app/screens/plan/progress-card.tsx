@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Figure } from '@/components/figure';
-import { Column, Row } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
-import { ProgressBar } from '@/components/progress-bar';
-import { colors } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { countDaysBetween } from '@/domain/local-date';
 import { forecastFinishDate, type PlanPace } from '@/domain/plan-forecast';
 import { formatPlanProgress } from '@/domain/study-plan';
 import { useDateFormat } from '@/hooks/use-date-format';
 import type { DailyStatus } from '@/hooks/words/use-daily-status';
 
-import { BookCover } from '../words/book-cover';
+import { BookSummary } from '../words/book-card';
 
 export function ProgressCard({
   status,
@@ -36,16 +34,9 @@ export function ProgressCard({
   };
 
   return (
-    <Card>
+    <Card style={{ gap: spacing.lg }}>
       <Row>
-        <BookCover book={book} />
-        <Column gap="sm" isFlexible>
-          <AppText variant="subheading">{book.title}</AppText>
-          <ProgressBar tone="words" value={coveredCount} max={book.wordCount} label={book.title} />
-          <AppText variant="caption" color={colors.textSecondary}>
-            {t('words.learnedOf', { learned: coveredCount, total: book.wordCount })}
-          </AppText>
-        </Column>
+        <BookSummary progress={status} />
       </Row>
       <Row gap="xs">
         <Figure

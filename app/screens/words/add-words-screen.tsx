@@ -1,23 +1,18 @@
 import { type StaticScreenProps, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { BackHeader } from '@/components/headers';
-import { ErrorNotice } from '@/components/notice';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
 import { SegmentedControl } from '@/components/segmented-control';
-import { TextField } from '@/components/text-field';
-import { colors } from '@/constants/theme';
 import { useOverlays } from '@/contexts/overlay-context';
 import { useDictionarySearch } from '@/hooks/words/use-dictionary-search';
 import { type PastedList, usePastedList } from '@/hooks/words/use-pasted-list';
 
+import { PasteForm } from './paste-form';
 import { PastePreview } from './paste-preview';
 import { WordList } from './word-list';
 
@@ -99,40 +94,3 @@ function SearchResults({ searchText }: { searchText: string }): ReactElement {
     </QueryView>
   );
 }
-
-function PasteForm({ header, list }: { header: ReactElement; list: PastedList }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen
-      header={header}
-      footer={
-        <>
-          {list.errorText !== null && <ErrorNotice text={list.errorText} />}
-          <Button
-            label={t('vocabulary.paste.preview')}
-            isDisabled={list.text.trim() === ''}
-            isBusy={list.matching.isPending}
-            onPress={() => list.matching.mutate()}
-          />
-        </>
-      }
-    >
-      <TextField
-        multiline
-        label={t('vocabulary.paste.field')}
-        placeholder={t('vocabulary.paste.example')}
-        value={list.text}
-        onChangeText={list.changeText}
-        autoCapitalize="none"
-        autoCorrect={false}
-        style={styles.field}
-      />
-      <AppText variant="caption" color={colors.textSecondary}>
-        {t('vocabulary.paste.hint')}
-      </AppText>
-    </Screen>
-  );
-}
-
-// A fixed height makes a long list scroll inside the field.
-const styles = StyleSheet.create({ field: { height: 220 } });

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -22,6 +23,15 @@ interface BookCardProps {
   footer?: ReactNode;
 }
 
+function describeProgress(
+  t: TFunction,
+  { book, coveredCount, isDownloaded }: BookProgress,
+): string {
+  return isDownloaded
+    ? t('words.coveredOf', { covered: coveredCount, total: book.wordCount })
+    : t('words.wordCount', { count: book.wordCount });
+}
+
 export function BookCard({
   progress,
   onPress,
@@ -30,32 +40,40 @@ export function BookCard({
   footer,
 }: BookCardProps): ReactElement {
   const { t } = useTranslation();
-  const { book, coveredCount, isDownloaded } = progress;
-  const caption = isDownloaded
-    ? t('words.learnedOf', { learned: coveredCount, total: book.wordCount })
-    : t('words.wordCount', { count: book.wordCount });
 
   return (
     <Card isHighlighted={isHighlighted} style={[styles.card, !!footer && styles.cardWithFooter]}>
       <Touchable
-        aria-label={`${book.title}, ${caption}`}
+        aria-label={`${progress.book.title}, ${describeProgress(t, progress)}`}
         aria-selected={isHighlighted}
         onPress={onPress}
       >
         <Row>
-          <BookCover book={book} />
-          <Column gap="xs" isFlexible>
-            <AppText variant="subheading">{book.title}</AppText>
-            <AppText variant="caption" color={colors.textSecondary}>
-              {caption}
-            </AppText>
-            <ProgressBar tone="words" value={coveredCount} max={book.wordCount} label={caption} />
-          </Column>
+          <BookSummary progress={progress} />
           {trailing ?? <Icon name="chevron-forward" color={colors.textSecondary} />}
         </Row>
       </Touchable>
       {footer}
     </Card>
+  );
+}
+
+/** The cover, title and progress of a book, for a `Row`. */
+export function BookSummary({ progress }: { progress: BookProgress }): ReactElement {
+  const { t } = useTranslation();
+  const { book, coveredCount } = progress;
+  const caption = describeProgress(t, progress);
+  return (
+    <>
+      <BookCover book={book} />
+      <Column gap="xs" isFlexible>
+        <AppText variant="subheading">{book.title}</AppText>
+        <AppText variant="caption" color={colors.textSecondary}>
+          {caption}
+        </AppText>
+        <ProgressBar tone="words" value={coveredCount} max={book.wordCount} label={caption} />
+      </Column>
+    </>
   );
 }
 

@@ -11,7 +11,7 @@ import { SelectionMark } from '@/components/option-card';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { Tag } from '@/components/tag';
-import { colors } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { useStudyPlan } from '@/contexts/account-context';
 import { usePremiumLock } from '@/hooks/use-premium-lock';
 import { useBookActivation } from '@/hooks/use-study-plan-actions';
@@ -64,12 +64,12 @@ function BookChoice({ progress }: { progress: BookProgress }): ReactElement {
       }
       footer={
         <Row gap="xs">
-          <Row gap="xs" isFlexible isWrapping>
+          <Row gap="xs" isFlexible isWrapping style={{ paddingVertical: spacing.sm }}>
             {isActive && <Tag label={t('words.activeBook')} color={colors.accent} />}
             {book.premium && (
               <Tag icon="diamond" label={t('common.member')} color={colors.warning} />
             )}
-            {!isLocked && (
+            {!isLocked && !isActive && (
               <Tag
                 icon={isDownloaded ? 'cloud-done' : 'cloud-download-outline'}
                 label={t(isDownloaded ? 'words.downloaded' : 'words.notDownloaded')}

@@ -22,32 +22,37 @@ import { useBookUnits } from '@/hooks/words/use-word-books';
 import type { BookUnit } from '@/services/words/word-book-service';
 
 export function BookScreen({ route }: StaticScreenProps<{ book: WordBook }>): ReactElement {
+  const { book } = route.params;
+  return usePremiumLock()(book) ? <LockedBook book={book} /> : <BookUnits book={book} />;
+}
+
+function LockedBook({ book }: { book: WordBook }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { book } = route.params;
+  return (
+    <Screen header={<BackHeader title={book.title} />}>
+      <EmptyState
+        icon="lock-closed"
+        tone="words"
+        title={t('words.lockedTitle')}
+        hint={t('words.lockedHint')}
+        action={{ label: t('common.unlock'), onPress: () => navigation.navigate('Store') }}
+      />
+    </Screen>
+  );
+}
+
+function BookUnits({ book }: { book: WordBook }): ReactElement {
+  const { t } = useTranslation();
+  const query = useBookUnits(book);
   const activation = useBookActivation();
   const isActive = useStudyPlan().wordBookId === book.id;
-  const isLocked = usePremiumLock()(book);
-  const header = <BackHeader title={book.title} />;
-
-  if (isLocked) {
-    return (
-      <Screen header={header}>
-        <EmptyState
-          icon="lock-closed"
-          tone="words"
-          title={t('words.lockedTitle')}
-          hint={t('words.lockedHint')}
-          action={{ label: t('common.unlock'), onPress: () => navigation.navigate('Store') }}
-        />
-      </Screen>
-    );
-  }
   return (
     <Screen
-      header={header}
+      header={<BackHeader title={book.title} />}
       isScrollable={false}
       footer={
+        query.data &&
         !isActive && (
           <Button
             label={t('words.useBook')}
@@ -57,22 +62,16 @@ export function BookScreen({ route }: StaticScreenProps<{ book: WordBook }>): Re
         )
       }
     >
-      <UnitList book={book} />
+      <QueryView query={query} skeletonHeights={[76, 76, 76, 76, 76]}>
+        {(units) => (
+          <List
+            data={units}
+            keyExtractor={({ index }) => String(index)}
+            renderItem={({ item }) => <UnitCard bookId={book.id} unit={item} />}
+          />
+        )}
+      </QueryView>
     </Screen>
-  );
-}
-
-function UnitList({ book }: { book: WordBook }): ReactElement {
-  return (
-    <QueryView query={useBookUnits(book)} skeletonHeights={[76, 76, 76, 76, 76]}>
-      {(units) => (
-        <List
-          data={units}
-          keyExtractor={({ index }) => String(index)}
-          renderItem={({ item }) => <UnitCard bookId={book.id} unit={item} />}
-        />
-      )}
-    </QueryView>
   );
 }
 
@@ -80,7 +79,7 @@ function UnitCard({ bookId, unit }: { bookId: string; unit: BookUnit }): ReactEl
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { index, title, coveredCount, wordCount } = unit;
-  const caption = t('words.learnedOf', { learned: coveredCount, total: wordCount });
+  const caption = t('words.coveredOf', { covered: coveredCount, total: wordCount });
 
   return (
     <TouchableCard

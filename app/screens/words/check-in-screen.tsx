@@ -15,11 +15,15 @@ import { IconBadge } from '@/components/icon-badge';
 import { Column, Row } from '@/components/layout';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
+import { useIsShortScreen } from '@/components/use-screen-size';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useSuggestedExercise } from '@/hooks/plan/use-practice-suggestion';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { type DaySummary, useDaySummary } from '@/hooks/words/use-daily-status';
 
+const FLAME_SIZE = 132;
+const SHORT_SCREEN_FLAME_SIZE = 80;
+const FLAME_ICON_RATIO = 0.575;
 const DAY_MARK_SIZE = 32;
 
 export function CheckInScreen(): ReactElement {
@@ -37,7 +41,7 @@ export function CheckInScreen(): ReactElement {
               <Row gap="xs">
                 <Figure value={summary.newCount} label={t('words.newWord')} />
                 <Figure value={summary.reviewCount} label={t('words.reviewWord')} />
-                <Figure value={summary.minutes} label={t('words.minutes')} />
+                <Figure value={summary.minutes || '<1'} label={t('words.minutes')} />
               </Row>
             </Card>
           </>
@@ -72,17 +76,21 @@ function NextSteps(): ReactElement {
 
 function Streak({ streak }: { streak: number }): ReactElement {
   const { t } = useTranslation();
+  const isShort = useIsShortScreen();
+  const size = isShort ? SHORT_SCREEN_FLAME_SIZE : FLAME_SIZE;
   return (
     <Column gap="sm" isCentered style={styles.streak}>
       <View style={styles.halo}>
         <Confetti />
-        <Gradient tone="words" style={styles.flame}>
-          <Icon name="flame" size={76} />
+        <Gradient tone="words" style={[styles.flame, { width: size, height: size }]}>
+          <Icon name="flame" size={size * FLAME_ICON_RATIO} />
         </Gradient>
       </View>
-      <AppText aria-hidden variant="hero">
-        {streak}
-      </AppText>
+      {!isShort && (
+        <AppText aria-hidden variant="hero">
+          {streak}
+        </AppText>
+      )}
       <AppText role="heading" variant="heading" isCentered>
         {t('words.streak', { count: streak })}
       </AppText>
@@ -120,7 +128,7 @@ function Week({ week }: Pick<DaySummary, 'week'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  streak: { flexGrow: 1, paddingVertical: spacing.md },
+  streak: { flexGrow: 1, paddingVertical: spacing.sm },
   halo: {
     padding: 14,
     marginBottom: spacing.sm,
@@ -128,8 +136,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.warningSurface,
   },
   flame: {
-    width: 132,
-    height: 132,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

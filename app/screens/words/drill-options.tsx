@@ -5,10 +5,11 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { TouchableCard } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { Column } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Word } from '@/domain/content/word';
 import type { DrillQuestion } from '@/domain/drill';
+import { formatMeaning } from '@/domain/meaning';
 import type { Drill } from '@/hooks/words/use-drill';
 
 const VERDICT_STYLES = {
@@ -32,7 +33,7 @@ export function DrillOptions({
   return (
     <Column gap="sm">
       {question.options.map((option) => {
-        const meaning = `${option.pos} ${option.meaningZh}`.trim();
+        const meaning = formatMeaning(option);
         return (
           <DrillOption
             key={option.id}
@@ -66,14 +67,16 @@ function DrillOption({ text, counterpart, verdict, onPress }: DrillOptionProps):
       onPress={onPress}
       style={[styles.option, style && { borderColor: style.color, backgroundColor: style.fill }]}
     >
-      <Column gap="xs" isFlexible>
-        <AppText variant="reading">{text}</AppText>
+      <Row isFlexible isWrapping style={styles.texts}>
+        <AppText variant="reading" style={styles.text}>
+          {text}
+        </AppText>
         {verdict === 'incorrect' && (
-          <AppText variant="caption" color={colors.textSecondary}>
+          <AppText variant="caption" color={colors.textSecondary} style={styles.text}>
             {counterpart}
           </AppText>
         )}
-      </Column>
+      </Row>
       {style && <Icon name={style.icon} size={22} color={style.color} />}
     </TouchableCard>
   );
@@ -89,4 +92,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.controlBorder,
   },
+  texts: { rowGap: 0 },
+  text: { flexShrink: 1 },
 });

@@ -8,8 +8,10 @@ import { Card } from '@/components/card';
 import { IconBadge } from '@/components/icon-badge';
 import { Notice } from '@/components/notice';
 import { Touchable } from '@/components/touchable';
-import { radii, spacing } from '@/constants/theme';
+import { useIsShortScreen } from '@/components/use-screen-size';
+import { radii, sizes, spacing } from '@/constants/theme';
 import type { Word } from '@/domain/content/word';
+import { formatMeaning } from '@/domain/meaning';
 import { getPhonetic } from '@/domain/phonetic';
 import { usePronunciation } from '@/hooks/use-pronunciation';
 import { useAutoPronunciation } from '@/hooks/words/use-auto-pronunciation';
@@ -18,7 +20,7 @@ import { useDrillAudio } from '@/hooks/words/use-drill-audio';
 import { Headword } from './headword';
 import { PhoneticButton } from './word-parts';
 
-const PLAY_BUTTON_SIZE = 72;
+const PLAY_BUTTON_SIZE = 96;
 
 export function HeadwordPrompt({ word }: { word: Word }): ReactElement {
   const pronunciation = usePronunciation();
@@ -42,6 +44,8 @@ export function AudioPrompt({ word, showsMeaning }: AudioPromptProps): ReactElem
   const pronunciation = usePronunciation();
   const isVoiceMissing = useDrillAudio(word);
   const phonetic = getPhonetic(word, pronunciation.accent);
+  // One row leaves room for the keyboard, or for the options under a notice.
+  const isCompact = useIsShortScreen() && (showsMeaning || isVoiceMissing);
   const playWord = (): void => void pronunciation.playWord(word);
 
   return (
@@ -55,20 +59,25 @@ export function AudioPrompt({ word, showsMeaning }: AudioPromptProps): ReactElem
           }
         />
       )}
-      <Card style={styles.prompt}>
+      <Card style={[styles.prompt, isCompact && styles.compactPrompt]}>
         {!isVoiceMissing && (
           <Touchable aria-label={t('vocabulary.drills.play')} onPress={playWord}>
-            <IconBadge icon="volume-high" tone="words" size={PLAY_BUTTON_SIZE} isRound />
+            <IconBadge
+              icon="volume-high"
+              tone="words"
+              size={isCompact ? sizes.touchTarget : PLAY_BUTTON_SIZE}
+              isRound
+            />
           </Touchable>
         )}
         {isVoiceMissing && phonetic !== '' && (
-          <AppText variant="title" face="phonetic" isCentered>
+          <AppText variant={isCompact ? 'heading' : 'title'} face="phonetic" isCentered>
             /{phonetic}/
           </AppText>
         )}
         {(showsMeaning || isVoiceMissing) && (
-          <AppText variant="subheading" isCentered>
-            {word.pos} {word.meaningZh}
+          <AppText variant={isCompact ? 'subheading' : 'heading'} isCentered style={styles.meaning}>
+            {formatMeaning(word)}
           </AppText>
         )}
       </Card>
@@ -79,10 +88,16 @@ export function AudioPrompt({ word, showsMeaning }: AudioPromptProps): ReactElem
 const styles = StyleSheet.create({
   prompt: {
     flexGrow: 1,
-    maxHeight: 240,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     borderRadius: radii.sheet,
   },
+  compactPrompt: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    paddingVertical: spacing.xs,
+  },
+  meaning: { flexShrink: 1 },
 });

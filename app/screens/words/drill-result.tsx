@@ -1,10 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
+import { Confetti } from '@/components/confetti';
 import { BackHeader, SectionHeading } from '@/components/headers';
 import { IconBadge } from '@/components/icon-badge';
 import { Column, Row } from '@/components/layout';
@@ -79,7 +80,10 @@ function DrillScore({ drill: { questionCount, missedWordIds } }: { drill: Drill 
   const isPerfect = missedWordIds.length === 0;
   return (
     <Column isCentered style={styles.score}>
-      <IconBadge icon={isPerfect ? 'trophy' : 'barbell'} tone="words" size={96} isRound />
+      <View>
+        {isPerfect && <Confetti />}
+        <IconBadge icon={isPerfect ? 'trophy' : 'barbell'} tone="words" size={96} isRound />
+      </View>
       <AppText role="heading" variant="title" isCentered>
         {t('vocabulary.drills.resultTitle', {
           correct: questionCount - missedWordIds.length,
@@ -87,7 +91,7 @@ function DrillScore({ drill: { questionCount, missedWordIds } }: { drill: Drill 
         })}
       </AppText>
       <AppText color={colors.textSecondary} isCentered>
-        {t(isPerfect ? 'vocabulary.drills.perfectHint' : 'vocabulary.drills.note')}
+        {t(isPerfect ? 'vocabulary.drills.perfectHint' : 'vocabulary.drills.missedHint')}
       </AppText>
     </Column>
   );
@@ -95,5 +99,5 @@ function DrillScore({ drill: { questionCount, missedWordIds } }: { drill: Drill 
 
 const styles = StyleSheet.create({
   score: { flexGrow: 1, paddingVertical: spacing.lg },
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

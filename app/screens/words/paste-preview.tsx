@@ -12,6 +12,7 @@ import { List } from '@/components/list';
 import { Screen } from '@/components/screen';
 import { Tag } from '@/components/tag';
 import { colors, spacing } from '@/constants/theme';
+import { formatMeaning } from '@/domain/meaning';
 import { normalizeSearchText } from '@/domain/text';
 import type { PastedList } from '@/hooks/words/use-pasted-list';
 import type { ListMatch, ListPreview } from '@/services/words/pasted-list-service';
@@ -33,10 +34,13 @@ export function PastePreview({ list, preview }: PastePreviewProps): ReactElement
           <Button
             label={t('vocabulary.paste.confirm', { count: newWordCount })}
             isBusy={list.addition.isPending}
-            onPress={() => list.addition.mutate()}
+            onPress={() => list.acceptTap() && list.addition.mutate()}
           />
         ) : (
-          <Button label={t('vocabulary.paste.edit')} onPress={() => list.changeText(list.text)} />
+          <Button
+            label={t('vocabulary.paste.edit')}
+            onPress={() => list.acceptTap() && list.changeText(list.text)}
+          />
         )
       }
     >
@@ -102,7 +106,7 @@ function MatchRow({ match: { entry, word, isStarred } }: { match: ListMatch }): 
         )}
       </Row>
       <AppText variant="caption" color={colors.textSecondary} numberOfLines={1}>
-        {word.pos} {word.meaningZh}
+        {formatMeaning(word)}
       </AppText>
     </Card>
   );

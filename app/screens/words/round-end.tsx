@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { QueryView } from '@/components/query-view';
+import { useOverlays } from '@/contexts/overlay-context';
 import { useAction } from '@/hooks/use-action';
 import { useCheckInStatus } from '@/hooks/words/use-daily-status';
 import type { StudyRound } from '@/services/words/study-round';
@@ -12,7 +13,12 @@ import type { StudyRound } from '@/services/words/study-round';
 export function DailyRoundEnd({ round }: { round: StudyRound }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const checkIn = useAction(() => round.checkIn());
+  const { showToast } = useOverlays();
+  const checkIn = useAction(async () => {
+    const isSaved = await round.checkIn();
+    if (!isSaved) showToast({ text: t('words.newDay'), isError: true });
+    return isSaved;
+  });
   // Not called once the round is closed, when `replace` would remove the tabs instead.
   const onSuccess = (isSaved: boolean): void => {
     if (isSaved) navigation.dispatch(StackActions.replace('CheckIn'));

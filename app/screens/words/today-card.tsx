@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Figure } from '@/components/figure';
+import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { ProgressBar } from '@/components/progress-bar';
+import { Touchable } from '@/components/touchable';
 import { colors } from '@/constants/theme';
 import { getDailyStep } from '@/domain/daily-step';
 import { formatPlanProgress } from '@/domain/study-plan';
@@ -46,16 +48,15 @@ function BookNotice({ status }: { status: DailyStatus }): ReactElement | null {
   const navigation = useNavigation();
   if (!status.isBookLocked && status.unseenCount > 0) return null;
   return (
-    <Notice
-      icon={status.isBookLocked ? 'lock-closed' : 'trophy'}
-      text={t(status.isBookLocked ? 'words.bookLocked' : 'words.bookFinished')}
-      action={
-        <Button
-          variant="text"
-          label={t('words.books')}
-          onPress={() => navigation.navigate('BookList')}
-        />
-      }
-    />
+    <Touchable
+      accessibilityHint={t('words.booksHint')}
+      onPress={() => navigation.navigate('BookList')}
+    >
+      <Notice
+        icon={status.isBookLocked ? 'lock-closed' : 'trophy'}
+        text={t(status.isBookLocked ? 'words.bookLocked' : 'words.bookFinished')}
+        action={<Icon name="chevron-forward" color={colors.textSecondary} />}
+      />
+    </Touchable>
   );
 }

@@ -9,6 +9,7 @@ import { List } from '@/components/list';
 import { Tag } from '@/components/tag';
 import { Touchable } from '@/components/touchable';
 import { colors, spacing } from '@/constants/theme';
+import { formatMeaning } from '@/domain/meaning';
 import { useTapGuard } from '@/hooks/use-tap-guard';
 import { useStarToggle } from '@/hooks/words/use-starred-words';
 import type { WordCard } from '@/services/words/word-cards';
@@ -82,7 +83,7 @@ function WordRow({ card, onOpen, children }: WordRowProps): ReactElement {
           <StatusTag card={card} />
         </Row>
         <AppText variant="caption" color={colors.textSecondary} numberOfLines={1}>
-          {word.pos} {word.meaningZh}
+          {formatMeaning(word)}
         </AppText>
       </Touchable>
       {children}

@@ -12,6 +12,7 @@ import { Touchable } from '@/components/touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Word } from '@/domain/content/word';
 import { findWordInSentence } from '@/domain/inflection';
+import { splitMeaning } from '@/domain/meaning';
 import { getPhonetic } from '@/domain/phonetic';
 import { FINAL_STAGE } from '@/domain/review';
 import type { Pronunciation } from '@/hooks/use-pronunciation';
@@ -67,12 +68,16 @@ export function WordMeaning({ word, pronunciation }: SpokenWordProps): ReactElem
   const { t } = useTranslation();
   return (
     <Column gap="lg">
-      <Row>
-        {word.pos !== '' && <Tag label={word.pos} color={colors.warning} />}
-        <AppText variant="heading" style={styles.shrinking}>
-          {word.meaningZh}
-        </AppText>
-      </Row>
+      <Column gap="sm">
+        {splitMeaning(word).map(({ pos, meaningZh }, index) => (
+          <Row key={index}>
+            {pos !== '' && <Tag label={pos} color={colors.warning} />}
+            <AppText variant="heading" style={styles.shrinking}>
+              {meaningZh}
+            </AppText>
+          </Row>
+        ))}
+      </Column>
       {word.example !== '' && (
         <TouchableCard
           isSolid
@@ -80,11 +85,13 @@ export function WordMeaning({ word, pronunciation }: SpokenWordProps): ReactElem
           onPress={() => pronunciation.playText(word.example)}
           style={styles.example}
         >
-          <Column gap="xs" isFlexible>
-            <HighlightedSentence sentence={word.example} word={word} />
-            <AppText color={colors.textSecondary}>{word.exampleZh}</AppText>
-          </Column>
-          <Icon name="volume-medium-outline" size={22} color={colors.textSecondary} />
+          <Row gap="sm" style={styles.sentence}>
+            <Column isFlexible>
+              <HighlightedSentence sentence={word.example} word={word} />
+            </Column>
+            <Icon name="volume-medium-outline" size={22} color={colors.textSecondary} />
+          </Row>
+          <AppText color={colors.textSecondary}>{word.exampleZh}</AppText>
         </TouchableCard>
       )}
     </Column>
@@ -140,7 +147,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   shrinking: { flexShrink: 1 },
-  example: { flexDirection: 'row', gap: spacing.sm },
+  example: { gap: spacing.xs },
+  sentence: { alignItems: 'flex-start' },
   segment: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.controlBorder },
   reachedSegment: { backgroundColor: colors.warning },
 });

@@ -1,4 +1,5 @@
 import { createProgress, createWordId, FIRST_HEADWORDS } from '@/test/support/learners';
+import { createStars, createWordRecords } from '@/test/support/vocabulary';
 
 import { test } from '../support/phone';
 import { answerCard } from '../support/word-study';
@@ -33,13 +34,23 @@ test('daily round', async ({ phone }) => {
   await phone.captureScreen('home', 'checked-in-offline');
 });
 
+test('locked book', async ({ phone }) => {
+  await phone.signInAsLearner({
+    plan: { wordBookId: 'cet4' },
+    wallet: { memberUntil: Date.now() - 1 },
+    records: { wordProgress: createWordRecords(['native'], createProgress()) },
+  });
+  await phone.captureScreen('home', 'locked-book');
+  await phone.pressButton(phone.t('words.start'));
+  await phone.pressButton(phone.t('words.reveal'));
+  await phone.captureScreen('word-study', 'two-meanings');
+});
+
 test('word books', async ({ phone }) => {
   const { t } = phone;
   await phone.signInAsLearner({
     records: {
-      wordProgress: Object.fromEntries(
-        FIRST_HEADWORDS.map((word) => [createWordId(word), createProgress()]),
-      ),
+      wordProgress: createWordRecords(FIRST_HEADWORDS, createProgress()),
     },
   });
   await phone.pressTab(t('common.tabs.words'));
@@ -68,11 +79,7 @@ test('word books', async ({ phone }) => {
 
 test('my words', async ({ phone }) => {
   const { t } = phone;
-  const stars = STARRED_HEADWORDS.map((word, index) => [
-    createWordId(word),
-    { starredAt: index, sentence: null },
-  ]);
-  await phone.signInAsLearner({ records: { starredWords: Object.fromEntries(stars) } });
+  await phone.signInAsLearner({ records: { starredWords: createStars(STARRED_HEADWORDS) } });
   await phone.pressTab(t('common.tabs.words'));
   await phone.pressButton(t('words.myWordsHint'));
   await phone.captureScreen('my-words', 'list');
