@@ -19,7 +19,7 @@ export const createOrderContract = {
 };
 
 /** The app finishes the store's purchase after `paid` or `revoked`, and keeps it otherwise. */
-export const paymentOutcomeSchema = z.enum(['paid', 'pending', 'revoked']);
+const paymentOutcomeSchema = z.enum(['paid', 'pending', 'revoked']);
 export type PaymentOutcome = z.infer<typeof paymentOutcomeSchema>;
 
 export const confirmPaymentContract = {

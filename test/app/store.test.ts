@@ -109,7 +109,9 @@ describe('a purchase', () => {
 
     app.device.clock.advance(secondsToMilliseconds(20));
 
-    expect(await app.findByRole('button', { name: 'Check again' })).toBeOnTheScreen();
+    // Shorter than the timeout of `restore`, which would show the button too.
+    const timeout = secondsToMilliseconds(10);
+    expect(await app.findByRole('button', { name: 'Check again' }, { timeout })).toBeOnTheScreen();
   });
 
   it('stays paid on screen when the network is lost afterwards', async () => {
