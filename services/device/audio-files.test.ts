@@ -1,9 +1,8 @@
-import { File } from 'expo-file-system';
-
 import { createAudioFiles } from './audio-files';
 
 /** The size of each file, by URI. */
 const mockSizes = new Map<string, number>();
+const mockDownload = jest.fn();
 
 jest.mock('expo-file-system', () => {
   class Entry {
@@ -32,17 +31,18 @@ jest.mock('expo-file-system', () => {
       mockSizes.set(destination.uri, this.size);
       this.delete();
     }
-    static downloadFileAsync = jest.fn();
+    static createDownloadTask(...taskArguments) {
+      return { downloadAsync: () => mockDownload(...taskArguments), release() {} };
+    }
   }
   return { File: Entry, Directory: Entry, Paths: { document: 'document', cache: 'cache' } };
 });
 
 const SOURCE = { url: 'https://example.com/gate.m4a', headers: { Authorization: 'Bearer token' } };
-const downloadFileAsync = jest.mocked(File.downloadFileAsync);
 
 /** Leaves a partial file, as Android does. */
 function interruptNextDownload() {
-  downloadFileAsync.mockImplementationOnce(async (_url, file) => {
+  mockDownload.mockImplementationOnce(async (_url, file) => {
     mockSizes.set(file.uri, 10);
     throw new Error('Connection reset');
   });
@@ -50,7 +50,7 @@ function interruptNextDownload() {
 
 beforeEach(() => {
   mockSizes.clear();
-  downloadFileAsync.mockReset().mockImplementation(async (_url, file) => {
+  mockDownload.mockReset().mockImplementation(async (_url, file) => {
     mockSizes.set(file.uri, 2000);
     return file;
   });
@@ -90,9 +90,13 @@ it('shares one request between concurrent downloads of a file', async () => {
 
   await Promise.all([1, 2].map(() => audioFiles.download('mei', 'gate.m4a', SOURCE)));
 
-  expect(downloadFileAsync.mock.calls).toMatchObject([
-    [SOURCE.url, {}, { headers: SOURCE.headers }],
-  ]);
+  expect(mockDownload.mock.calls).toMatchObject([[SOURCE.url, {}, { headers: SOURCE.headers }]]);
+});
+
+it('downloads in a foreground session, which fails when the connection is lost', async () => {
+  await createAudioFiles().download('mei', 'gate.m4a', SOURCE);
+
+  expect(mockDownload.mock.calls[0][2]).toMatchObject({ sessionType: 'foreground' });
 });
 
 it("deletes one user's complete and partial files, and no other user's", async () => {

@@ -35,10 +35,15 @@ async function downloadFile(uid: string, fileName: string, source: DownloadSourc
   stagingDirectory.create({ intermediates: true, idempotent: true });
   audioDirectory.create({ intermediates: true, idempotent: true });
 
-  const file = await File.downloadFileAsync(source.url, new File(stagingDirectory, fileName), {
+  const file = new File(stagingDirectory, fileName);
+  // A task times out after 60 s without data. `File.downloadFileAsync` does so after 10 s on
+  // Android, which a function's cold start can exceed.
+  const task = File.createDownloadTask(source.url, file, {
     headers: source.headers,
-    idempotent: true,
+    // An iOS background session waits days for a lost connection instead of failing.
+    sessionType: 'foreground',
   });
+  await task.downloadAsync().finally(() => task.release());
   await file.move(new File(audioDirectory, fileName), { overwrite: true });
 }
 
