@@ -4,10 +4,10 @@ import { createClipPlayer } from './clip-player';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 
-async function startClip() {
+async function startClip(play = jest.fn()) {
   const player = {
     addListener: jest.fn(() => ({ remove: jest.fn() })),
-    play: jest.fn(),
+    play,
     pause: jest.fn(),
     release: jest.fn(),
     remove: jest.fn(),
@@ -60,6 +60,16 @@ it('rejects with audio-failed when playback fails after loading', async () => {
   const { outcome, reportStatus } = await startClip();
 
   reportStatus({ isLoaded: true, error: 'Decoding failed' });
+
+  expect(await outcome).toMatchObject({ reason: 'audio-failed' });
+});
+
+it('rejects with audio-failed when the audio session cannot be activated', async () => {
+  const { outcome } = await startClip(
+    jest.fn(() => {
+      throw new Error('Session activation failed');
+    }),
+  );
 
   expect(await outcome).toMatchObject({ reason: 'audio-failed' });
 });

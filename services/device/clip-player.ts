@@ -23,12 +23,12 @@ function playUntilAborted(uri: string, signal: AbortSignal): Promise<void> {
     const loadTimer = setTimeout(failPlayback, LOAD_TIMEOUT_MS);
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
       if (status.isLoaded) clearTimeout(loadTimer);
-      if (status.error) failPlayback();
+      if (status.error) failPlayback(status.error);
       else if (status.didJustFinish) finishPlayback();
     });
 
-    function failPlayback(): void {
-      reject(new AppError('audio-failed'));
+    function failPlayback(cause?: unknown): void {
+      reject(new AppError('audio-failed', {}, cause));
       finishPlayback();
     }
 
@@ -43,7 +43,12 @@ function playUntilAborted(uri: string, signal: AbortSignal): Promise<void> {
     }
 
     signal.addEventListener('abort', finishPlayback);
-    player.play();
+    try {
+      player.play();
+    } catch (error) {
+      // iOS throws when it cannot activate the audio session, as during a call.
+      failPlayback(error);
+    }
   });
 }
 

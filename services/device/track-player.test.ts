@@ -56,6 +56,28 @@ it('keeps the position when an interruption pauses playback', () => {
   expect(player.state.getState()).toMatchObject({ isPlaying: false, positionSec: 12 });
 });
 
+it('restores the speed when playback resumes at another rate', () => {
+  const { player, nativePlayer, reportStatus } = loadTrack();
+  player.setSpeed(0.75);
+  nativePlayer.setPlaybackRate.mockClear();
+
+  reportStatus({ playing: true, playbackRate: 1 });
+
+  expect(nativePlayer.setPlaybackRate).toHaveBeenCalledWith(0.75, 'high');
+});
+
+it.each([
+  [1, true],
+  [0, false],
+])('pauses the native player %i times when playing is %s', (expectedCount, playing) => {
+  const { player, nativePlayer, reportStatus } = loadTrack();
+  reportStatus({ playing });
+
+  player.pause();
+
+  expect(nativePlayer.pause).toHaveBeenCalledTimes(expectedCount);
+});
+
 it('pauses and rewinds at the end', () => {
   const { player, nativePlayer, reportStatus } = loadTrack();
 

@@ -91,7 +91,8 @@ class ExpoTrackPlayer implements TrackPlayer {
   }
 
   pause(): void {
-    this.player?.pause();
+    // On iOS each native pause deactivates the audio session, which cuts off synthesized speech.
+    if (this.state.getState().isPlaying) this.player?.pause();
   }
 
   seekTo(positionSec: number): void {
@@ -113,9 +114,11 @@ class ExpoTrackPlayer implements TrackPlayer {
       positionSec: status.currentTime,
       durationSec: status.duration,
     });
+    // iOS resumes at normal speed after a call.
+    if (status.playing && status.playbackRate !== this.speed) this.setSpeed(this.speed);
     if (status.didJustFinish) {
       // Without the pause, Android starts playing again after the seek.
-      this.pause();
+      this.player?.pause();
       this.seekTo(0);
     }
   }

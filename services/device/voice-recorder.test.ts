@@ -112,3 +112,10 @@ it('rejects with recording-failed and leaves recording mode when the microphone 
   await expect(startRecorder()).rejects.toMatchObject({ reason: 'recording-failed' });
   expect(mockEvents).toEqual(['allowsRecording true', 'release', 'allowsRecording false']);
 });
+
+it('rejects with recording-failed when the recorder fails to stop', async () => {
+  const recorder = await startRecorder();
+  jest.spyOn(mockRecorder, 'stop').mockRejectedValueOnce(new Error('Permission was revoked'));
+
+  await expect(recorder.stop()).rejects.toMatchObject({ reason: 'recording-failed' });
+});

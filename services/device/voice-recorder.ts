@@ -87,6 +87,8 @@ export function createVoiceRecorder(backend: RecorderBackend = DEVICE_BACKEND): 
     activeRecorder = null;
     try {
       await recorder.stop();
+    } catch (error) {
+      throw new AppError('recording-failed', {}, error);
     } finally {
       recordingUri = recorder.uri;
       recorder.release();
