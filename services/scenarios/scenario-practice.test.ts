@@ -88,6 +88,28 @@ it('does not start the microphone when the screen closes during the permission p
   expect(start).not.toHaveBeenCalled();
 });
 
+it('records when the permission is granted before the app is active again', async () => {
+  const { practice, permissions, deviceStatus } = await createPractice();
+  permissions.request.mockImplementationOnce(async () => {
+    deviceStatus.setState({ isForeground: false });
+    setImmediate(() => deviceStatus.setState({ isForeground: true }));
+    return true;
+  });
+
+  await practice.startRecording();
+
+  expect(practice.store.getState().recorder.phase).toBe('recording');
+});
+
+it('does not record when the app stays in the background', async () => {
+  const { practice, deviceStatus, voiceRecorder } = await createPractice();
+  deviceStatus.setState({ isForeground: false });
+
+  await practice.startRecording();
+
+  expect(voiceRecorder.state).toBe('empty');
+});
+
 it('rejects a recording of 80 ms', async () => {
   const { practice, recordLine } = await createPractice();
 
@@ -110,7 +132,7 @@ it('stops a recording at the time limit', async () => {
   await waitFor(() => expect(voiceRecorder.state).toBe('recorded'));
 });
 
-it('reports a missing voice and still lets the learner record', async () => {
+it('reports a missing voice and leaves the recorder idle', async () => {
   const { practice, speech } = await createPractice();
   speech.speak.mockRejectedValue(new AppError('no-voice'));
 
@@ -139,6 +161,19 @@ it('deletes the recording on moving to the next line', async () => {
   await practice.completeLine();
 
   expect(voiceRecorder.state).toBe('empty');
+});
+
+it('finishes without a new recording after saving the progress has failed once', async () => {
+  const { account, practice, recordLine } = await createPractice();
+  await recordLine();
+  await practice.completeLine();
+  await recordLine();
+  jest.spyOn(account, 'editRecords').mockRejectedValueOnce(new Error('Disk is full'));
+  await practice.completeLine();
+
+  await practice.completeLine();
+
+  expect(await listDoneScenarioIds(account)).toEqual(['greeting']);
 });
 
 it.each([

@@ -6,12 +6,14 @@ import { findLearnerLineIndex } from '@/domain/scenario';
 import type { Accent } from '@/domain/study-plan';
 
 import type { Account } from '../account';
+import type { DeviceStatusStore } from '../device/device-status';
 import { pronounceText, stopPronunciation } from '../pronunciation-service';
 import { markScenarioDone } from './scenario-progress-service';
 
 /** A shorter recording is a double tap, and does not count as reading the line. */
 const MIN_RECORDING_MS = 500;
 const MAX_RECORDING_MS = 60_000;
+const FOREGROUND_TIMEOUT_MS = 2000;
 
 export type RecorderState =
   | { phase: 'idle' | 'denied' | 'pending' }
@@ -26,6 +28,22 @@ export interface PracticeState {
   playbackSource: number | 'recording' | null;
   /** Why the latest action failed. */
   error: unknown;
+}
+
+/** Resolves once the app is in the foreground, or after `FOREGROUND_TIMEOUT_MS`. */
+function waitForForeground(deviceStatus: DeviceStatusStore): Promise<void> {
+  return new Promise((resolve) => {
+    if (deviceStatus.getState().isForeground) return resolve();
+    const timer = setTimeout(stopWaiting, FOREGROUND_TIMEOUT_MS);
+    const unsubscribe = deviceStatus.subscribe(({ isForeground }) => {
+      if (isForeground) stopWaiting();
+    });
+    function stopWaiting(): void {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve();
+    }
+  });
 }
 
 /** Runs one dialogue. Nothing plays while the microphone is in use. */
@@ -95,6 +113,8 @@ export class ScenarioPractice {
     if (this.isMicrophoneInUse) return;
     await this.changeRecorder(async (isCancelled) => {
       if (!(await permissions.request('microphone'))) return { phase: 'denied' };
+      // The prompt makes the app inactive, and its answer can arrive before the app is active again.
+      await waitForForeground(deviceStatus);
       if (isCancelled()) return { phase: 'idle' };
       await voiceRecorder.start();
       if (isCancelled() || !deviceStatus.getState().isForeground) {
@@ -129,11 +149,11 @@ export class ScenarioPractice {
       if (this.isLastTurn) await markScenarioDone(account, scenario.id);
       await account.voiceRecorder.discard();
       return { phase: 'idle' };
-    });
+    }, recorder);
     if (isCompleted) await this.startTurn(lineIndex + 1);
   }
 
-  /** For backgrounding: stops playback, and deletes a recording that is in progress. */
+  /** For when the screen is hidden: stops playback, and deletes a recording that is in progress. */
   async suspend(): Promise<void> {
     this.stopPlayback();
     if (this.store.getState().recorder.phase === 'recording') await this.discardRecording();
@@ -174,6 +194,7 @@ export class ScenarioPractice {
   /** Keeps the recorder `pending` during `task`. Returns false if it failed or was superseded. */
   private async changeRecorder(
     task: (isCancelled: () => boolean) => Promise<RecorderState>,
+    stateOnFailure: RecorderState = { phase: 'idle' },
   ): Promise<boolean> {
     this.stopPlayback();
     clearTimeout(this.recordingTimer);
@@ -185,7 +206,7 @@ export class ScenarioPractice {
       if (!isCancelled()) this.store.setState({ recorder });
       return !isCancelled();
     } catch (error) {
-      if (!isCancelled()) this.store.setState({ recorder: { phase: 'idle' }, error });
+      if (!isCancelled()) this.store.setState({ recorder: stateOnFailure, error });
       return false;
     }
   }

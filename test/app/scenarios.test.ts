@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
 
 import { createItemId } from '@/scripts/content/ids';
 import { expectUploaded, launchAsLearner, type RunningApp } from '@/test/support/app';
@@ -16,6 +16,14 @@ async function recordLine(app: RunningApp) {
   await app.pressButton('Stop recording');
 }
 
+async function finishDialogue(app: RunningApp) {
+  for (const buttonName of [...Array(4).fill('Next line'), 'Finish dialogue']) {
+    await recordLine(app);
+    await app.pressButton(buttonName);
+  }
+  await app.findByText('Dialogue complete');
+}
+
 async function denyMicrophone() {
   const app = await openAirportScenario();
   app.device.dependencies.permissions.request.mockResolvedValue(false);
@@ -27,11 +35,7 @@ async function denyMicrophone() {
 it('marks a scenario done after every line is recorded offline, and syncs it later', async () => {
   const app = await openAirportScenario();
   await app.device.setOnline(false);
-  for (const buttonName of [...Array(4).fill('Next line'), 'Finish dialogue']) {
-    await recordLine(app);
-    await app.pressButton(buttonName);
-  }
-  await app.findByText('Dialogue complete');
+  await finishDialogue(app);
   await app.pressButton('Back');
   await app.findByRole('button', { name: '机场问路, Basic, Done' });
 
@@ -39,6 +43,24 @@ it('marks a scenario done after every line is recorded offline, and syncs it lat
 
   const scenarioId = createItemId('scenarios', 'airport-basic');
   await expectUploaded(app, `users/${app.user.uid}/scenarioProgress/${scenarioId}`, { done: true });
+});
+
+it('stays complete after a double tap on "Finish dialogue"', async () => {
+  const app = await openAirportScenario();
+  await finishDialogue(app);
+
+  await act(async () => fireEvent.press(app.getByRole('button', { name: 'Practise again' })));
+
+  expect(app.getByText('Dialogue complete')).toBeOnTheScreen();
+});
+
+it('restarts a finished dialogue', async () => {
+  const app = await openAirportScenario();
+  await finishDialogue(app);
+
+  await app.pressButton('Practise again');
+
+  expect(await app.findByText('2 / 10')).toBeOnTheScreen();
 });
 
 it('shows the input level while recording', async () => {
@@ -51,12 +73,18 @@ it('shows the input level while recording', async () => {
   );
 });
 
-it('stops the microphone on backgrounding', async () => {
+it.each([
+  ['on backgrounding', (device) => device.setForeground(false)],
+  [
+    'when a reminder opens another screen',
+    (device) => device.dependencies.notifications.tapNotification('daily'),
+  ],
+])('stops the microphone %s', async (_trigger, hideScreen) => {
   const app = await openAirportScenario();
   await app.pressButton('My turn');
   await app.findByRole('button', { name: 'Stop recording' });
 
-  app.device.setForeground(false);
+  hideScreen(app.device);
 
   await waitFor(() => expect(app.device.dependencies.voiceRecorder.state).toBe('empty'));
 });

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/app-text';
@@ -9,6 +9,7 @@ import { IconBadge } from '@/components/icon-badge';
 import { Column } from '@/components/layout';
 import { colors } from '@/constants/theme';
 import { useCatalog } from '@/hooks/use-catalog';
+import { useTapGuard } from '@/hooks/use-tap-guard';
 import type { ScenarioPractice } from '@/services/scenarios/scenario-practice';
 
 export function CompletionCard({ practice }: { practice: ScenarioPractice }): ReactElement {
@@ -25,6 +26,13 @@ export function CompletionCard({ practice }: { practice: ScenarioPractice }): Re
         : StackActions.popTo('ScenarioList'),
     );
 
+  // "Practise again" appears where "Finish dialogue" was, so mounting counts as the first tap.
+  const acceptTap = useTapGuard();
+  useLayoutEffect(() => void acceptTap(), [acceptTap]);
+  const restartDialogue = (): void => {
+    if (acceptTap()) void practice.startDialogue();
+  };
+
   return (
     <Card>
       <Column gap="sm" isCentered>
@@ -40,11 +48,7 @@ export function CompletionCard({ practice }: { practice: ScenarioPractice }): Re
         label={t(nextScenario ? 'scenarios.tryAdvanced' : 'scenarios.moreScenarios')}
         onPress={openNext}
       />
-      <Button
-        variant="text"
-        label={t('scenarios.practiseAgain')}
-        onPress={() => void practice.startDialogue()}
-      />
+      <Button variant="text" label={t('scenarios.practiseAgain')} onPress={restartDialogue} />
     </Card>
   );
 }

@@ -53,7 +53,7 @@ function SituationGrid({ scenarios }: { scenarios: Scenario[] }): ReactElement {
       renderItem={({ item }) => <SituationCard situation={item} doneIds={doneIds} />}
       onRefresh={refreshBySync}
       ListHeaderComponent={
-        <Column gap="sm">
+        <Column gap="sm" style={styles.header}>
           <OfflineNotice />
           <ChipGroup
             tone="scenarios"
@@ -80,4 +80,7 @@ function SituationGrid({ scenarios }: { scenarios: Scenario[] }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  header: { marginBottom: spacing.xs },
+  row: { gap: spacing.md },
+});

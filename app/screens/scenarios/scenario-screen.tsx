@@ -55,6 +55,8 @@ function PracticeScreen({ scenario }: { scenario: Scenario }): ReactElement {
       header={<BackHeader title={title} action={translationButton} />}
     >
       <LineProgress value={state.lineIndex} max={practice.scenario.lines.length} />
+      {/* Above the dialogue, so that the record button does not move when the error clears. */}
+      {state.error !== null && <ErrorNotice text={getErrorMessage(t, state.error)} />}
       <Dialogue state={state} practice={practice} isTranslationVisible={isTranslationVisible} />
     </Screen>
   );
@@ -75,16 +77,17 @@ function LineProgress({ value, max }: { value: number; max: number }): ReactElem
 }
 
 function Dialogue(props: PracticeProps & { isTranslationVisible: boolean }): ReactElement {
-  const { t } = useTranslation();
   const { state, practice, isTranslationVisible } = props;
   const { lines, situation, topic } = practice.scenario;
   const currentLine = lines[state.lineIndex];
   const scrollViewRef = useRef<ScrollView>(null);
+  const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd();
 
   return (
     <ScrollView
       ref={scrollViewRef}
-      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd()}
+      onContentSizeChange={scrollToEnd}
+      onLayout={scrollToEnd}
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
@@ -105,7 +108,6 @@ function Dialogue(props: PracticeProps & { isTranslationVisible: boolean }): Rea
       ) : (
         <CompletionCard practice={practice} />
       )}
-      {state.error !== null && <ErrorNotice text={getErrorMessage(t, state.error)} />}
     </ScrollView>
   );
 }
