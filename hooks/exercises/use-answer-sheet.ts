@@ -1,3 +1,4 @@
+import { selectionAsync } from 'expo-haptics';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -76,6 +77,7 @@ export function useAnswerSheet(target: AnswerTarget, questions: Question[]): Ans
     isSubmitting: submission.isPending,
     chooseOption(questionId, optionIndex) {
       if (isSubmitted) return;
+      void selectionAsync();
       const choice = { [questionId]: optionIndex };
       setNewChoices((previous) => ({ ...previous, ...choice }));
       draftUpdate.mutate({ choices: choice, durationSec: takeElapsedSec() });

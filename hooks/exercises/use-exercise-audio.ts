@@ -1,10 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useStudyPlan } from '@/contexts/account-context';
-import { useDependencies } from '@/contexts/dependencies-context';
-import { useOverlayState } from '@/contexts/overlay-context';
+import { useDependencies, useIsOnline } from '@/contexts/dependencies-context';
 import { AppError } from '@/domain/app-error';
 import type { Exercise } from '@/domain/content/exercise';
 import type { TrackPlayer } from '@/services/device/track-player';
@@ -15,6 +13,7 @@ import {
 } from '@/services/exercises/download-service';
 import type { StoredQuestionSet } from '@/services/exercises/question-set-service';
 
+import { useIsScreenCovered } from '../use-is-screen-covered';
 import { useDownloadAction, useDownloads } from './use-downloads';
 
 export interface ExerciseAudio {
@@ -29,8 +28,7 @@ export interface ExerciseAudio {
 function useTrackPlayer(uri: string | undefined, title: string): TrackPlayer {
   const [player] = useState(useDependencies().createTrackPlayer);
   const { speed } = useStudyPlan();
-  const isFocused = useIsFocused();
-  const hasOpenSheet = useOverlayState().sheetCount > 0;
+  const isCovered = useIsScreenCovered();
 
   useEffect(() => {
     if (uri === undefined) return;
@@ -41,13 +39,16 @@ function useTrackPlayer(uri: string | undefined, title: string): TrackPlayer {
   useEffect(() => player.setSpeed(speed), [player, speed]);
 
   useEffect(() => {
-    if (!isFocused || hasOpenSheet) player.pause();
-  }, [player, isFocused, hasOpenSheet]);
+    if (isCovered) player.pause();
+  }, [player, isCovered]);
 
   return player;
 }
 
-/** Downloads the recording unless the phone has it, then loads it into a player. */
+/**
+ * Downloads the recording unless the phone has it, then loads it into a player.
+ * A failed download starts again on reconnecting.
+ */
 export function useExerciseAudio(
   exercise: Exercise,
   questionSet: StoredQuestionSet,
@@ -60,6 +61,14 @@ export function useExerciseAudio(
     if (isForced || !isStored) await downloadExercise(account, exercise);
   }, setDownloadError);
   useEffect(() => mutate(false), [mutate, fileName]);
+
+  const isOnline = useIsOnline();
+  const retryFailedDownload = useEffectEvent(() => {
+    if (downloadError) mutate(false);
+  });
+  useEffect(() => {
+    if (isOnline) retryFailedDownload();
+  }, [isOnline]);
 
   const isLoading = isIdle || isPending;
   const storedFile = useDownloads().data?.find((file) => file.fileName === fileName);

@@ -11,7 +11,7 @@ export const exercises = {
   tileRead: '已读 {{count}} 篇',
   tileRead_one: '已读 {{count}} 篇',
 
-  noAttempts: '还没有练习记录，从第一篇开始吧',
+  noAttempts: '还没练过，从第一篇开始',
   start: '开始',
   summary: '已练 {{total}} 篇 · 平均 {{score}} 分',
   noMatchTitle: '没有符合条件的题目',
@@ -27,11 +27,11 @@ export const exercises = {
   lockedTitle: '会员专享',
   lockedHint: '开通会员，全部听力和阅读都能练',
 
-  coverage: '你认识 {{percent}}% 的词',
+  coverage: '学过 {{percent}}% 的词',
   previewWords: '先学 {{count}} 个生词',
   previewWords_one: '先学 {{count}} 个生词',
   previewTitle: '这篇里的生词',
-  previewHint: '先学会它们，做题更轻松。学过的词会算进今天的新词。',
+  previewHint: '先学再做题更轻松，它们会算进今天的新词。',
   studyWords: '开始学习',
 
   play: '播放',
@@ -42,7 +42,8 @@ export const exercises = {
   position: '播放进度',
   transcript: '原文',
   transcriptHint: '点句子重听，点单词查词',
-  untimedTranscriptHint: '点单词查词',
+  transcriptLocked: '提交答案后就能看原文',
+  lookupHint: '点单词可以查词',
   replayLine: '重听第 {{number}} 句',
   loadingAudio: '正在准备音频…',
   audioOffline: '当前离线，这段音频还没有下载。',
@@ -77,7 +78,7 @@ export const exercises = {
   mistakesRemoved: '答对的题已移出错题本',
   retryRemaining: '重做错题',
   noMistakesTitle: '没有错题',
-  noMistakesHint: '听力和阅读里答错的题，会自动收到这里',
+  noMistakesHint: '答错的听力和阅读题会收到这里',
   goPractise: '去做题',
 
   downloads: '已下载的音频',
@@ -93,5 +94,5 @@ export const exercises = {
   remove: '删除',
   removeAll: '全部删除',
   noDownloadsTitle: '还没有下载音频',
-  noDownloadsHint: '打开过或下载过的听力会存在这里，没网也能听',
+  noDownloadsHint: '打开或下载过的听力，没网也能听',
 };

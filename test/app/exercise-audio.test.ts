@@ -2,6 +2,7 @@ import { fireEvent, waitFor } from '@testing-library/react-native';
 
 import { launchApp, launchAsLearner } from '@/test/support/app';
 import {
+  chooseOptions,
   getTrackPlayer,
   openExercise,
   openList,
@@ -43,6 +44,20 @@ it('recovers from a failed download on retry', async () => {
   await app.findByText("The audio didn't load. Please try again.");
 
   await app.pressButton('Try again');
+
+  expect(await app.findByRole('button', { name: 'Play', disabled: false })).toBeOnTheScreen();
+});
+
+it('downloads again on reconnecting after the connection dropped', async () => {
+  const app = await launchAsLearner();
+  jest.spyOn(app.device.dependencies.audioFiles, 'download').mockImplementationOnce(async () => {
+    await app.device.setOnline(false);
+    throw new Error('Connection reset');
+  });
+  await openExercise(app, 'Listening', SCHOOL_GATE.title);
+  await app.findByText("You're offline, and this audio isn't downloaded yet.");
+
+  await app.device.setOnline(true);
 
   expect(await app.findByRole('button', { name: 'Play', disabled: false })).toBeOnTheScreen();
 });
@@ -93,7 +108,25 @@ it('stops on leaving', async () => {
 it('withholds the transcript until the answers are submitted', async () => {
   const app = await openSchoolGate();
 
-  expect(app.getByRole('button', { name: 'Script' })).toBeDisabled();
+  await app.pressButton('Script');
+
+  await app.findByText('The script opens after you submit.');
+  expect(app.queryByRole('button', { name: 'Replay line 1' })).toBeNull();
+});
+
+it('pauses and rewinds on submitting', async () => {
+  const app = await openSchoolGate();
+  getTrackPlayer(app).state.setState({ isPlaying: true, positionSec: 30 });
+  await chooseOptions(app, SCHOOL_GATE.correctOptions);
+
+  await app.pressButton('Submit (5 / 5)');
+
+  await waitFor(() =>
+    expect(getTrackPlayer(app).state.getState()).toMatchObject({
+      isPlaying: false,
+      positionSec: 0,
+    }),
+  );
 });
 
 it('replays a tapped transcript line', async () => {
@@ -108,6 +141,18 @@ it('replays a tapped transcript line', async () => {
     isPlaying: true,
     positionSec: 5.94,
   });
+});
+
+it('keeps the explanations mounted while the transcript is open', async () => {
+  const app = await launchAsLearner();
+  await submitFourCorrect(app);
+  const score = app.getByText('4 of 5 correct');
+  await app.pressButton('Script');
+  await app.findByRole('button', { name: 'Replay line 1' });
+
+  await app.pressButton('Script');
+
+  expect((await app.findByText('4 of 5 correct')) === score).toBe(true);
 });
 
 it('removes a download from the Downloads screen', async () => {

@@ -174,7 +174,7 @@ describe('mistake book', () => {
         mistakes: createMistakes(SCHOOL_GATE.id, 'listening', [1]),
       },
     });
-    await app.pressButton('Mistakes 1');
+    await app.pressButton('Mistakes (1)');
     await pressExercise(app, SCHOOL_GATE.title);
     await app.pressRadio(option);
     await app.pressButton('Submit (1 / 1)');
@@ -187,7 +187,7 @@ describe('mistake book', () => {
     await submitFourCorrect(app);
 
     await app.pressButton('Back');
-    await app.pressButton('Mistakes 1');
+    await app.pressButton('Mistakes (1)');
 
     expect(await app.findByText(/^Listening · 1 mistake/)).toBeOnTheScreen();
   });
@@ -202,7 +202,7 @@ describe('mistake book', () => {
     const app = await retryFirstQuestion('B. 7:40.');
 
     await app.pressButton('Back');
-    await app.findByRole('button', { name: 'Mistakes 0' });
+    await app.findByRole('button', { name: 'Mistakes (0)' });
 
     expect(app.getByText('1 done · average 80')).toBeOnTheScreen();
   });
@@ -224,17 +224,25 @@ describe('vocabulary', () => {
     await chooseFilter(app, 'Year', '2019');
 
     // 4 of the 18 distinct headwords of "The School Garden".
-    expect(await app.findByText(/22% of words known/)).toBeOnTheScreen();
+    expect(await app.findByText(/22% of words studied/)).toBeOnTheScreen();
   });
 
   it('offers the unfamiliar words before starting', async () => {
-    const app = await launchAsLearner();
+    const app = await launchAsLearner({ plan: { dailyNew: 30 } });
     await openExercise(app, 'Reading', ROOF_GARDEN.title);
 
-    await app.pressButton('Learn 20 new words first');
+    await app.pressButton('Learn 20 words first');
     await app.pressButton('Study these words');
 
     expect(await app.findByText(/1 \/ 20/)).toBeOnTheScreen();
+  });
+
+  it('offers no more unfamiliar words than the daily quota', async () => {
+    const app = await launchAsLearner({ plan: { dailyNew: 5 } });
+
+    await openExercise(app, 'Reading', ROOF_GARDEN.title);
+
+    expect(await app.findByRole('button', { name: 'Learn 5 words first' })).toBeOnTheScreen();
   });
 });
 

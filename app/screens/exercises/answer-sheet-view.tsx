@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -7,11 +7,10 @@ import { FadeIn } from '@/components/animations';
 import { Button } from '@/components/button';
 import { Row } from '@/components/layout';
 import { spacing } from '@/constants/theme';
-import { useDependencies } from '@/contexts/dependencies-context';
 import { countUnanswered } from '@/domain/exercise';
 import type { AnswerSheet } from '@/hooks/exercises/use-answer-sheet';
 import { useNextExercise } from '@/hooks/exercises/use-exercise-queries';
-import { createTapGuard } from '@/services/words/tap-guard';
+import { useTapGuard } from '@/hooks/use-tap-guard';
 
 import { ExerciseOverview } from './exercise-overview';
 import { QuestionView } from './question-view';
@@ -76,9 +75,8 @@ export function AnswerSheetView({ sheet, children }: AnswerSheetViewProps): Reac
 
 export function AnswerSheetActions({ sheet }: { sheet: AnswerSheet }): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useDependencies();
   // The result's buttons replace Submit, so a double tap would dismiss the explanations.
-  const [acceptTap] = useState(() => createTapGuard(clock));
+  const acceptTap = useTapGuard();
   const guardPress = (onPress: () => unknown) => (): void => {
     if (acceptTap()) onPress();
   };

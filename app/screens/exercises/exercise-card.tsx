@@ -7,7 +7,7 @@ import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Gradient } from '@/components/gradient';
 import { Icon } from '@/components/icon';
-import { Column } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { Tag } from '@/components/tag';
 import { Touchable } from '@/components/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
@@ -16,7 +16,7 @@ import { formatAudioTime } from '@/domain/exercise-audio';
 import { calculateCoverage } from '@/domain/exercise-coverage';
 
 import { DownloadButton } from './download-button';
-import { ExerciseTags } from './exercise-labels';
+import { ExerciseTags, joinDetails } from './exercise-labels';
 
 interface ExerciseCardProps {
   exercise: Exercise;
@@ -34,13 +34,17 @@ export const ExerciseCard = memo(function ExerciseCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, kind, title, durationSec, wordCount, questionCount, vocabulary } = exercise;
-  const coverage = familiarHeadwords && calculateCoverage(vocabulary, familiarHeadwords);
+  // Coverage helps to choose an exercise, so the best score replaces it after an attempt.
+  const coverage =
+    familiarHeadwords && bestScore === undefined
+      ? calculateCoverage(vocabulary, familiarHeadwords)
+      : null;
   const details = [
     durationSec === null
       ? t('exercises.wordCount', { count: wordCount })
       : formatAudioTime(durationSec),
     t('exercises.questionCount', { count: questionCount }),
-    ...(coverage ? [t('exercises.coverage', { percent: coverage.percent })] : []),
+    ...(coverage?.percent ? [t('exercises.coverage', { percent: coverage.percent })] : []),
   ];
   const openExercise = (): void =>
     isLocked ? navigation.navigate('Store') : navigation.navigate('Exercise', { exerciseId: id });
@@ -55,24 +59,17 @@ export const ExerciseCard = memo(function ExerciseCard({
             {exercise.premium && (
               <Tag icon="diamond" label={t('common.member')} color={colors.warning} />
             )}
-            {bestScore !== undefined && (
-              <Tag
-                icon="trophy"
-                label={t('exercises.bestScore', { score: bestScore })}
-                color={colors.success}
-              />
-            )}
           </ExerciseTags>
-          <AppText variant="caption" color={colors.textSecondary}>
-            {details.join(' · ')}
-          </AppText>
+          <Row gap="sm" isWrapping>
+            <AppText variant="caption" color={colors.textSecondary} style={styles.details}>
+              {joinDetails(details)}
+            </AppText>
+            {bestScore !== undefined && <BestScore score={bestScore} />}
+          </Row>
         </Column>
-        {(isLocked || kind === 'reading') && (
-          <Column isCentered style={styles.mark}>
-            <Icon
-              name={isLocked ? 'lock-closed' : 'chevron-forward'}
-              color={isLocked ? colors.warning : colors.textSecondary}
-            />
+        {isLocked && (
+          <Column isCentered style={styles.lock}>
+            <Icon name="lock-closed" color={colors.warning} />
           </Column>
         )}
       </Touchable>
@@ -80,6 +77,18 @@ export const ExerciseCard = memo(function ExerciseCard({
     </Card>
   );
 });
+
+function BestScore({ score }: { score: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xs">
+      <Icon name="trophy" size={14} color={colors.success} />
+      <AppText variant="caption" face="semibold" color={colors.success}>
+        {t('exercises.bestScore', { score })}
+      </AppText>
+    </Row>
+  );
+}
 
 const styles = StyleSheet.create({
   card: {
@@ -92,5 +101,6 @@ const styles = StyleSheet.create({
   },
   edge: { alignSelf: 'stretch', width: spacing.xs },
   body: { flex: 1, flexDirection: 'row', paddingLeft: spacing.md, paddingVertical: spacing.md },
-  mark: { width: sizes.touchTarget },
+  details: { flexShrink: 1 },
+  lock: { width: sizes.touchTarget },
 });

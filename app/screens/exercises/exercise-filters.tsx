@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip, ChipGroup, type Choice } from '@/components/chip';
 import { ChoiceSheet } from '@/components/choice-sheet';
@@ -59,11 +59,16 @@ export function LevelFilter({
 /** A menu for each of edition, exam type and year that some item has. */
 export function FilterMenus(props: FilterProps): ReactElement {
   return (
-    <View style={styles.menus}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.menus}
+      contentContainerStyle={styles.menusContent}
+    >
       <FilterMenu {...props} field="edition" />
       <FilterMenu {...props} field="examType" />
       <FilterMenu {...props} field="year" />
-    </View>
+    </ScrollView>
   );
 }
 
@@ -120,5 +125,6 @@ export function NoMatchState({
 }
 
 const styles = StyleSheet.create({
-  menus: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  menus: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
+  menusContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

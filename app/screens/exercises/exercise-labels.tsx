@@ -20,6 +20,11 @@ export function getLevelLabel(t: TFunction, kind: ExerciseKind, level: number): 
   return t(`exercises.levels.${kind}`, { returnObjects: true })[level - 1] ?? String(level);
 }
 
+/** Joins `details` with dots. A line breaks only between two of them. */
+export function joinDetails(details: string[]): string {
+  return details.map((detail) => detail.replace(/ /g, '\u00a0')).join('\u00a0· ');
+}
+
 /** Labels an item as a past paper or as practice, with its year. */
 export function OriginTag({
   item,

@@ -1,8 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BackHeader } from '@/components/headers';
+import { Column } from '@/components/layout';
 import { Screen } from '@/components/screen';
+import { useOverlays } from '@/contexts/overlay-context';
 import type { AnswerSheet } from '@/hooks/exercises/use-answer-sheet';
 import { useExerciseAudio } from '@/hooks/exercises/use-exercise-audio';
 import { useStudyTimer } from '@/hooks/use-study-timer';
@@ -20,15 +24,26 @@ interface ListeningExerciseProps {
 }
 
 export function ListeningExercise({ sheet, questionSet }: ListeningExerciseProps): ReactElement {
+  const { t } = useTranslation();
+  const { showToast } = useOverlays();
   const { exercise, result } = sheet;
   const { transcript } = questionSet;
   const audio = useExerciseAudio(exercise, questionSet);
-  const recordActivity = useStudyTimer(useStore(audio.player.state, ({ isPlaying }) => isPlaying));
+  const { player } = audio;
+  const recordActivity = useStudyTimer(useStore(player.state, ({ isPlaying }) => isPlaying));
   /** The result for which the transcript was opened, so that a restart hides it again. */
   const [transcriptResult, setTranscriptResult] = useState<SubmissionResult>();
-  const hasTranscript = result !== undefined && transcript.length > 0;
-  const isTranscriptShown = hasTranscript && transcriptResult === result;
-  const toggleTranscript = (): void => setTranscriptResult(isTranscriptShown ? undefined : result);
+  const isTranscriptShown = result !== undefined && transcriptResult === result;
+  const toggleTranscript = (): void => {
+    if (result) setTranscriptResult(isTranscriptShown ? undefined : result);
+    else showToast({ text: t('exercises.transcriptLocked') });
+  };
+
+  // Submitting and restarting both return the recording to its start.
+  useEffect(() => {
+    player.pause();
+    player.seekTo(0);
+  }, [player, result]);
 
   return (
     <Screen
@@ -45,13 +60,21 @@ export function ListeningExercise({ sheet, questionSet }: ListeningExerciseProps
       <PlayerCard
         audio={audio}
         isTranscriptShown={isTranscriptShown}
-        onToggleTranscript={hasTranscript ? toggleTranscript : undefined}
+        onToggleTranscript={transcript.length > 0 ? toggleTranscript : undefined}
       />
-      {isTranscriptShown ? (
-        <TranscriptView transcript={transcript} player={audio.player} />
-      ) : (
-        <AnswerSheetView sheet={sheet} />
-      )}
+      <Column isFlexible>
+        {/* Stays mounted behind the transcript, which keeps its scroll position. */}
+        <View
+          aria-hidden={isTranscriptShown}
+          collapsable={false}
+          style={[StyleSheet.absoluteFill, isTranscriptShown && styles.hidden]}
+        >
+          <AnswerSheetView sheet={sheet} />
+        </View>
+        {isTranscriptShown && <TranscriptView transcript={transcript} player={player} />}
+      </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { opacity: 0, pointerEvents: 'none' } });

@@ -14,6 +14,7 @@ import { useDateFormat } from '@/hooks/use-date-format';
 import { useRefreshBySync } from '@/hooks/use-sync-status';
 
 import { OfflineNotice } from '../offline-notice';
+import { joinDetails } from './exercise-labels';
 import { ExerciseRow } from './exercise-row';
 
 export function MistakesScreen(): ReactElement {
@@ -39,11 +40,11 @@ export function MistakesScreen(): ReactElement {
             renderItem={({ item: { exercise, exerciseId, questionCount, latestAt } }) => (
               <ExerciseRow
                 exercise={exercise}
-                caption={[
+                caption={joinDetails([
                   t(`exercises.kinds.${exercise.kind}`),
                   t('exercises.mistakeCount', { count: questionCount }),
                   formatDate(latestAt, 'day'),
-                ].join(' · ')}
+                ])}
                 onPress={() => navigation.navigate('MistakeRetry', { exerciseId })}
               />
             )}

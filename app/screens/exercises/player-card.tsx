@@ -7,10 +7,10 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
 import { IconBadge } from '@/components/icon-badge';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/layout';
-import { Notice } from '@/components/notice';
 import { Touchable, type TouchableProps } from '@/components/touchable';
 import { colors, gradients, radii, sizes, spacing } from '@/constants/theme';
 import { useStudyPlan } from '@/contexts/account-context';
@@ -27,7 +27,7 @@ const REWIND_SEC = 5;
 interface PlayerCardProps {
   audio: ExerciseAudio;
   isTranscriptShown: boolean;
-  /** Undefined while the transcript is unavailable. */
+  /** Undefined when the exercise has no transcript. */
   onToggleTranscript?(): void;
 }
 
@@ -80,7 +80,7 @@ function AudioStatus({ audio }: { audio: ExerciseAudio }): ReactElement {
   const { status, error, downloadAgain } = audio;
   if (status === 'loading') {
     return (
-      <Row gap="sm" style={styles.loading}>
+      <Row gap="sm" style={styles.status}>
         <ActivityIndicator color={colors.accent} />
         <AppText variant="caption" color={colors.textSecondary}>
           {t('exercises.loadingAudio')}
@@ -93,17 +93,17 @@ function AudioStatus({ audio }: { audio: ExerciseAudio }): ReactElement {
     : getErrorMessage(t, error);
   const hasFailed = status === 'failed';
   return (
-    <Notice
-      icon="alert-circle"
-      text={hasFailed ? errorText : t('exercises.audioRemoved')}
-      action={
-        <Button
-          variant="text"
-          label={t(hasFailed ? 'common.retry' : 'exercises.download')}
-          onPress={downloadAgain}
-        />
-      }
-    />
+    <Row gap="sm" style={styles.status}>
+      <Icon name="alert-circle" size={18} color={colors.warning} />
+      <AppText role="alert" variant="caption" style={styles.message}>
+        {hasFailed ? errorText : t('exercises.audioRemoved')}
+      </AppText>
+      <Button
+        variant="text"
+        label={t(hasFailed ? 'common.retry' : 'exercises.download')}
+        onPress={downloadAgain}
+      />
+    </Row>
   );
 }
 
@@ -200,7 +200,8 @@ function PillButton({ text, ...touchableProps }: TouchableProps & { text: string
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, padding: spacing.md, paddingTop: spacing.xs },
   controls: { justifyContent: 'space-between' },
-  loading: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  status: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  message: { flex: 1, paddingVertical: spacing.xs },
   slider: { flex: 1, height: sizes.touchTarget },
   time: { minWidth: 36, fontVariant: ['tabular-nums'] },
   pill: {

@@ -7,6 +7,7 @@ import { ChoiceSheet } from '@/components/choice-sheet';
 import { BackHeader } from '@/components/headers';
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
+import { colors } from '@/constants/theme';
 import type { AnswerSheet } from '@/hooks/exercises/use-answer-sheet';
 import { PASSAGE_FONT_SIZES, usePassageFontSize } from '@/hooks/exercises/use-passage-font-size';
 import { useStudyTimer } from '@/hooks/use-study-timer';
@@ -45,6 +46,9 @@ export function ReadingExercise({
           {paragraphs.map((paragraph, index) => (
             <LookupText key={index} text={paragraph} style={textStyle} />
           ))}
+          <AppText variant="caption" color={colors.textSecondary}>
+            {t('exercises.lookupHint')}
+          </AppText>
         </Card>
       </AnswerSheetView>
     </Screen>

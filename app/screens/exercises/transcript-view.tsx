@@ -52,7 +52,7 @@ export function TranscriptView({ transcript, player }: TranscriptViewProps): Rea
       contentContainerStyle={scrollStyles.content}
     >
       <AppText variant="caption" color={colors.textSecondary}>
-        {t(isTimed ? 'exercises.transcriptHint' : 'exercises.untimedTranscriptHint')}
+        {t(isTimed ? 'exercises.transcriptHint' : 'exercises.lookupHint')}
       </AppText>
       {transcript.map((line, index) => (
         // Screen readers use the line's button, which lets them read its two texts separately.

@@ -71,7 +71,7 @@ test('listening', async ({ phone }) => {
 
 test('reading and mistakes', async ({ phone }) => {
   const { t, page } = phone;
-  await phone.signInAsLearner({ records: HISTORY });
+  await phone.signInAsLearner({ records: HISTORY, plan: { dailyNew: 20 } });
   await openList(phone, 'reading');
   await openExercise(phone, ROOF_GARDEN.title);
   await phone.expectText('soil');
