@@ -38,7 +38,6 @@ export const writing = {
   modelEssayCoverTitle: 'Write yours first',
   modelEssayCoverHint: "You'll learn more by comparing afterwards.",
   showModelEssay: 'Show the model essay',
-  lookupHint: 'Tap a word to look it up.',
   modelEssayNotes: 'Why it works',
   conflict: {
     notice: 'You edited this essay on two devices. The other version was kept.',

@@ -37,7 +37,6 @@ export const writing = {
   modelEssayCoverTitle: '先自己写，再看范文',
   modelEssayCoverHint: '写完再对照，更容易发现可以改进的地方',
   showModelEssay: '查看范文',
-  lookupHint: '点击单词可以查词',
   modelEssayNotes: '范文好在哪里',
   conflict: {
     notice: '这篇作文在两台设备上都改过，另一个版本也保留着',

@@ -35,7 +35,7 @@ export function ModelEssay({ task, isRevealed, onReveal }: ModelEssayProps): Rea
       <Card isSolid>
         <LookupText text={task.modelEssay.trim()} />
         <AppText variant="caption" color={colors.textSecondary}>
-          {t('writing.lookupHint')}
+          {t('exercises.lookupHint')}
         </AppText>
       </Card>
       {task.modelEssayNotes.length > 0 && (

@@ -13,7 +13,13 @@ export function NumberedList({ items }: { items: string[] }): ReactElement {
       {items.map((item, index) => (
         <Row key={index} style={styles.row}>
           <Gradient tone="writing" style={styles.number}>
-            <AppText variant="tag" face="bold" color={colors.textOnBright} isCentered>
+            <AppText
+              variant="tag"
+              face="bold"
+              color={colors.textOnBright}
+              maxFontSizeMultiplier={1}
+              isCentered
+            >
               {index + 1}
             </AppText>
           </Gradient>

@@ -6,8 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { TouchableCard } from '@/components/card';
 import { Gradient } from '@/components/gradient';
-import { Icon } from '@/components/icon';
-import { Column, Row } from '@/components/layout';
+import { Column } from '@/components/layout';
 import { Tag } from '@/components/tag';
 import { colors, spacing } from '@/constants/theme';
 import type { WritingTask } from '@/domain/content/writing-task';
@@ -29,24 +28,21 @@ export function TaskCard({ task, draftWordCount }: TaskCardProps): ReactElement 
       style={styles.card}
     >
       <Gradient tone="writing" style={styles.edge} />
-      <Row gap="sm">
-        <Column gap="sm" isFlexible>
-          <AppText variant="subheading">{task.title}</AppText>
-          <TaskTags task={task}>
-            {draftWordCount !== undefined && (
-              <Tag
-                icon="create"
-                label={t('writing.written', { count: draftWordCount })}
-                color={colors.success}
-              />
-            )}
-          </TaskTags>
-          <AppText variant="caption" color={colors.textSecondary} numberOfLines={2}>
-            {task.prompt}
-          </AppText>
-        </Column>
-        <Icon name="chevron-forward" color={colors.textSecondary} />
-      </Row>
+      <Column gap="sm">
+        <AppText variant="subheading">{task.title}</AppText>
+        <TaskTags task={task}>
+          {draftWordCount !== undefined && (
+            <Tag
+              icon="create"
+              label={t('writing.written', { count: draftWordCount })}
+              color={colors.success}
+            />
+          )}
+        </TaskTags>
+        <AppText variant="caption" color={colors.textSecondary} numberOfLines={2}>
+          {task.prompt}
+        </AppText>
+      </Column>
     </TouchableCard>
   );
 }

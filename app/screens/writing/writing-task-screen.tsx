@@ -23,6 +23,7 @@ import { ModelEssay } from './model-essay';
 import { NumberedList } from './numbered-list';
 import { PhraseList } from './phrase-list';
 import { TaskTags } from './task-tags';
+import { UnsavedDraftGuard } from './unsaved-draft-guard';
 
 const TABS = ['draft', 'outline', 'modelEssay'] as const;
 
@@ -88,6 +89,7 @@ function TaskTabs(props: DraftInputProps): ReactElement {
 
   return (
     <>
+      <UnsavedDraftGuard editor={editor} />
       {!isKeyboardVisible && (
         <SegmentedControl tone="writing" choices={choices} value={tab} onChange={setTab} />
       )}
