@@ -31,7 +31,7 @@ export const exerciseSchema = catalogItemSchema.extend({
 });
 export type Exercise = z.infer<typeof exerciseSchema>;
 
-export const questionSchema = z.object({
+const questionSchema = z.object({
   id: z.string(),
   order: z.int(),
   stem: z.string(),
@@ -41,7 +41,7 @@ export const questionSchema = z.object({
 });
 export type Question = z.infer<typeof questionSchema>;
 
-export const transcriptLineSchema = z.object({
+const transcriptLineSchema = z.object({
   speaker: z.string(),
   en: z.string(),
   zh: z.string(),

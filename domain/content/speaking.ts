@@ -22,7 +22,7 @@ export const scenarioSchema = catalogItemSchema.extend({
 });
 export type Scenario = z.infer<typeof scenarioSchema>;
 
-export const topicCardSchema = z.object({
+const topicCardSchema = z.object({
   title: z.string(),
   prompts: z.array(z.string()),
   phrases: z.array(z.string()),
