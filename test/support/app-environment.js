@@ -5,6 +5,7 @@ const NODE_GLOBAL_NAMES = ['fetch', 'URL', 'URLSearchParams', 'TextDecoder', 'st
 /** Runs React Native code beside the Node builds of the Firebase SDKs. */
 module.exports = class AppEnvironment extends TestEnvironment {
   customExportConditions = ['node', 'require', 'react-native'];
+  timers = [];
 
   async setup() {
     await super.setup();
@@ -12,5 +13,18 @@ module.exports = class AppEnvironment extends TestEnvironment {
     this.global.nodeGlobals = Object.fromEntries(
       NODE_GLOBAL_NAMES.map((name) => [name, globalThis[name]]),
     );
+    this.global.setTimeout = new Proxy(this.global.setTimeout, {
+      apply: (startTimer, _receiver, timerArguments) => {
+        const timer = startTimer(...timerArguments);
+        this.timers.push(timer);
+        return timer;
+      },
+    });
+  }
+
+  /** Request timeouts and cache timers end with the app on a phone, but would keep Jest running. */
+  async teardown() {
+    this.timers.forEach((timer) => clearTimeout(timer));
+    await super.teardown();
   }
 };

@@ -5,7 +5,11 @@ import { App } from '@/app/app';
 import { readDocument } from './admin';
 import { TestDevice } from './device';
 import { createLearner, type LearnerOptions } from './learners';
+import { retryListenerTests } from './listener-retry';
 import type { TestUser } from './users';
+
+// The whole app always listens to the profile and the wallet.
+retryListenerTests();
 
 /** Longer than the study round's double-tap guard. */
 const TAP_INTERVAL_MS = 500;

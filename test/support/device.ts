@@ -11,9 +11,6 @@ import { createFakeDependencies } from '@/test/fakes/dependencies';
 
 import type { TestUser } from './users';
 
-// The Firestore emulator occasionally corrupts a listen stream; see docs/testing.md.
-jest.retryTimes(1, { logErrorsBeforeRetry: true });
-
 const devices: TestDevice[] = [];
 
 /** One phone: its own Firebase clients, SQLite files, settings, clock and fakes. */
