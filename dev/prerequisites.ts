@@ -14,8 +14,12 @@ async function checkCommand(command: string, flag: string, remedy: string): Prom
 /** Rejects with installation advice when the Firebase CLI or Java is missing. */
 export async function checkEmulatorTools(): Promise<void> {
   await Promise.all([
-    checkCommand('firebase', '--version', 'Install it with `npm install -g firebase-tools`.'),
-    checkCommand('java', '-version', 'The Firestore emulator needs Java: install JDK 21.'),
+    checkCommand('firebase', '--version', 'Install it with `npm install -g firebase-tools@14`.'),
+    checkCommand(
+      'java',
+      '-version',
+      'The Firestore emulator needs Java: install version 17 or later.',
+    ),
   ]);
 }
 

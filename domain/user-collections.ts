@@ -70,6 +70,5 @@ export type UserRecord<C extends UserCollection> = z.infer<(typeof USER_COLLECTI
 export const USER_COLLECTIONS = Object.keys(USER_COLLECTION_SCHEMAS) as UserCollection[];
 
 export type WordProgress = UserRecord<'wordProgress'>;
-export type CheckIn = UserRecord<'checkIns'>;
 export type Attempt = UserRecord<'attempts'>;
 export type WritingDraft = UserRecord<'writingDrafts'>;

@@ -20,7 +20,7 @@ function notifyRemoteChanges() {
   }
 }
 
-export class FakeVideoCall implements VideoCall {
+class FakeVideoCall implements VideoCall {
   roomName: string | null = null;
   /** What the call is sending, or null outside the room. */
   media: MediaState | null = null;

@@ -1,6 +1,6 @@
 import type { VoiceRecorder } from '@/services/device/voice-recorder';
 
-export const FAKE_RECORDING_URI = 'file:///cache/recording-1.m4a';
+const FAKE_RECORDING_URI = 'file:///cache/recording-1.m4a';
 
 export class FakeVoiceRecorder implements VoiceRecorder {
   state: 'empty' | 'recording' | 'recorded' = 'empty';
