@@ -4,12 +4,18 @@ import { createWord } from '@/test/content/content-directory';
 
 const lookUpWord = createWordLookup([
   createWord('see', { inflections: ['saw'] }),
+  createWord('think', { inflections: ['thought'] }),
+  createWord('thought'),
   createWord('cat'),
   createWord('I'),
 ]);
 
 it('lists the distinct headwords of a text in sorted order', () => {
   expect(createVocabulary("I saw Tom's cats. I see.", lookUpWord)).toBe('I|cat|see');
+});
+
+it('leaves out a word that is both an entry and an irregular form of another', () => {
+  expect(createVocabulary('I thought.', lookUpWord)).toBe('I');
 });
 
 it('leaves a name out of the coverage, also where it starts a sentence', () => {

@@ -1,8 +1,9 @@
 import type { Word } from '@/domain/content/word';
 import { normalizeSearchText } from '@/domain/text';
-import { chooseEntry, listLookupForms, splitSentences, splitWords } from '@/domain/tokens';
+import { listLookupForms, rankEntries, splitSentences, splitWords } from '@/domain/tokens';
 
-export type WordLookup = (token: string) => Word | null;
+/** Returns the entries that `token` may be a form of, best first. */
+export type WordLookup = (token: string) => Word[];
 
 /** How many words of some texts the dictionary resolves. Names are left out of every count. */
 export interface Coverage {
@@ -21,15 +22,25 @@ export function createWordLookup(words: Word[]): WordLookup {
     }
   }
   return (token) =>
-    chooseEntry(
+    rankEntries(
       token,
       listLookupForms(token).flatMap((form) => wordsByForm.get(form) ?? []),
     );
 }
 
+/** Returns null also for a token such as `left`, which is both an entry and a form of another. */
+function findUnambiguousHeadword(token: string, lookUpWord: WordLookup): string | null {
+  const [bestEntry, ...otherEntries] = lookUpWord(token);
+  const form = normalizeSearchText(token);
+  const isAmbiguous = otherEntries.some(({ inflections }) => inflections.includes(form));
+  return bestEntry && !isAmbiguous ? bestEntry.headword : null;
+}
+
 /** Returns the value of `Exercise.vocabulary` for `text`. */
 export function createVocabulary(text: string, lookUpWord: WordLookup): string {
-  const headwords = splitWords(text).flatMap((token) => lookUpWord(token.text)?.headword ?? []);
+  const headwords = splitWords(text).flatMap(
+    (token) => findUnambiguousHeadword(token.text, lookUpWord) ?? [],
+  );
   return [...new Set(headwords)].sort().join('|');
 }
 
@@ -52,7 +63,7 @@ export function measureCoverage(texts: string[], lookUpWord: WordLookup): Covera
   let resolvedCount = 0;
   const unresolvedCounts = new Map<string, number>();
   for (const token of sentences.flat()) {
-    if (lookUpWord(token)) {
+    if (lookUpWord(token).length > 0) {
       resolvedCount += 1;
     } else if (!capitalizedTokens.has(removePossessive(token))) {
       const form = normalizeSearchText(token);
