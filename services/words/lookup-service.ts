@@ -28,15 +28,6 @@ export async function lookUpTerms(reader: SqlReader, terms: string[]): Promise<W
   });
 }
 
-/**
- * Returns the entry ids of `headwords`, in order and without duplicates. An inflected form
- * resolves to its entry, and a headword without an entry is skipped.
- */
-export async function findWordIds(reader: SqlReader, headwords: string[]): Promise<string[]> {
-  const matches = await lookUpTerms(reader, headwords);
-  return [...new Set(matches.flatMap(([word]) => word?.id ?? []))];
-}
-
 /** Returns the multi-word entries that contain one of `forms` as a word. */
 function listPhrases(reader: SqlReader, forms: string[]): Promise<Word[]> {
   return selectWords(
