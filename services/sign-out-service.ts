@@ -9,8 +9,9 @@ const PUSH_TIMEOUT_MS = 5000;
 
 /** Uploads what it can within `PUSH_TIMEOUT_MS`, and returns the number of rows still unsynced. */
 export async function pushBeforeSignOut({ database, sync }: Account): Promise<number> {
+  const hasPendingRows = (await countUnsyncedRows(database)).pendingCount > 0;
   try {
-    await withTimeout(sync.pushChanges(), PUSH_TIMEOUT_MS);
+    if (hasPendingRows) await withTimeout(sync.pushChanges(), PUSH_TIMEOUT_MS);
   } catch (error) {
     if (!hasReason(error, 'timeout')) throw error;
   }
