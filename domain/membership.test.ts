@@ -1,10 +1,4 @@
-import {
-  chargeSession,
-  extendMembership,
-  grantPurchase,
-  refundSession,
-  revokePurchase,
-} from './membership';
+import { chargeSession, grantPurchase, refundSession, revokePurchase } from './membership';
 import { EMPTY_WALLET, type Wallet } from './wallet';
 
 const parseDate = (date: string) => Date.parse(`2027-${date}T00:00Z`);
@@ -19,7 +13,7 @@ function createMemberWallet(usedSessionCount = 0, credits = 0): Wallet {
   return { credits, memberUntil: endAt, periods: [period] };
 }
 
-describe('extendMembership', () => {
+describe('grantPurchase', () => {
   it.each([
     [null, 'member_month', '2027-03-10T08:00Z', '2027-04-10T08:00Z'],
     ['2027-03-20T00:00Z', 'member_month', '2027-03-10T08:00Z', '2027-04-20T00:00Z'],
@@ -27,13 +21,13 @@ describe('extendMembership', () => {
     [null, 'member_month', '2027-01-31T23:30Z', '2027-02-28T23:30Z'],
     [null, 'member_year', '2028-02-29T00:00Z', '2029-02-28T00:00Z'],
   ] as const)('extends %s by %s at %s to %s', (memberUntil, product, now, expected) => {
-    const current = memberUntil === null ? null : Date.parse(memberUntil);
+    const wallet = { ...EMPTY_WALLET, memberUntil: memberUntil && Date.parse(memberUntil) };
 
-    expect(extendMembership(current, product, Date.parse(now))).toBe(Date.parse(expected));
+    const granted = grantPurchase(wallet, { orderId: 'order', product }, Date.parse(now));
+
+    expect(granted.memberUntil).toBe(Date.parse(expected));
   });
-});
 
-describe('grantPurchase', () => {
   it('adds 5 credits and no membership for credits_5', () => {
     expect(grantPurchase(EMPTY_WALLET, CREDITS, parseDate('03-01'))).toEqual({
       credits: 5,

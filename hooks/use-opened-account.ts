@@ -18,7 +18,9 @@ export function useOpenedAccount(uid: string): QueryState<Account> {
   const [account, setAccount] = useState<Account>();
   const [error, setError] = useState<Error | null>(null);
   const showErrorToast = useErrorToast();
-  const close = useEffectEvent((opened: Account) => closeAccount(opened).catch(showErrorToast));
+  const closeOpenedAccount = useEffectEvent((opened: Account) =>
+    closeAccount(opened).catch(showErrorToast),
+  );
   const closingRef = useRef(Promise.resolve());
 
   useEffect(() => {
@@ -28,7 +30,7 @@ export function useOpenedAccount(uid: string): QueryState<Account> {
     opening.then(setAccount, setError);
     return () => {
       setAccount(undefined);
-      closingRef.current = opening.then((opened) => close(opened), setError);
+      closingRef.current = opening.then((opened) => closeOpenedAccount(opened), setError);
     };
   }, [dependencies, uid, error]);
 

@@ -88,7 +88,7 @@ function getProgress({ data, isError }: ConfirmationAction, orderId: string): Pa
 export function usePaymentProgress(
   orderId: string,
   result?: PurchaseResult,
-): { progress: PaymentProgress; retry(): void } {
+): { progress: PaymentProgress; retryConfirmation(): void } {
   const { clock } = useAccount();
   const [startedAt, setStartedAt] = useState(() => clock.now());
   const isOverdue = useNow(1000) - startedAt >= MAX_CONFIRMING_MS;
@@ -98,11 +98,15 @@ export function usePaymentProgress(
     if (result === 'success') confirmPurchases();
   }, [result, confirmPurchases]);
 
-  const retry = (): void => {
+  const retryConfirmation = (): void => {
     setStartedAt(clock.now());
     confirmPurchases();
   };
-  if (result !== 'success') return { progress: result === 'failed' ? 'failed' : 'pending', retry };
+  if (result !== 'success')
+    return { progress: result === 'failed' ? 'failed' : 'pending', retryConfirmation };
   const progress = getProgress(confirmation, orderId);
-  return { progress: progress === 'confirming' && isOverdue ? 'unconfirmed' : progress, retry };
+  return {
+    progress: progress === 'confirming' && isOverdue ? 'unconfirmed' : progress,
+    retryConfirmation,
+  };
 }

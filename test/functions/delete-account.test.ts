@@ -29,7 +29,7 @@ const DOCUMENTS_PATH = `projects/${PROJECT_ID}/databases/(default)/documents`;
 const DOCUMENTS_URL = `http://${LOOPBACK_HOST}:${FIRESTORE_PORT}/v1/${DOCUMENTS_PATH}`;
 
 /** Large, and written only by the publish command. */
-const CONTENT_COLLECTIONS = [...catalogNameSchema.options, 'dictionaryChunks'];
+const CONTENT_COLLECTIONS = [...catalogNameSchema.options, 'dictionaryChunks', 'recordings'];
 
 async function listChildDocuments(parent: Firestore | DocumentReference) {
   const collections = (await parent.listCollections()).filter(

@@ -62,11 +62,11 @@ function CheckoutResult({
   result,
   query,
 }: Checkout & { query: QueryState<Order | null> }): ReactElement {
-  const { progress, retry } = usePaymentProgress(orderId, result);
+  const { progress, retryConfirmation } = usePaymentProgress(orderId, result);
   const order = query.data;
   const state = order ? getOrderState(order, progress) : progress;
   const checkAgain = (): void => {
-    retry();
+    retryConfirmation();
     if (query.error) query.refetch();
   };
 
