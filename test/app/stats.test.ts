@@ -1,8 +1,7 @@
-import { fireEvent, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
-import { readDocument } from '@/test/support/admin';
 import { launchAsLearner } from '@/test/support/app';
-import { TestDevice } from '@/test/support/device';
+import { launchOnKnownDate } from '@/test/support/known-date';
 import { createProgress, createWordId, type LearnerOptions } from '@/test/support/learners';
 import { seedRatings } from '@/test/support/ratings';
 import { findCard } from '@/test/support/word-study';
@@ -37,16 +36,6 @@ const HISTORY: LearnerOptions['records'] = {
   },
 };
 
-/** Starts the app on Monday 2 March 2026. */
-function launchOnKnownDate(options: LearnerOptions) {
-  const device = new TestDevice();
-  Object.assign(device.clock, {
-    timeZone: 'Asia/Shanghai',
-    instant: Date.parse('2026-03-02T12:00+08:00'),
-  });
-  return launchAsLearner(options, device);
-}
-
 async function openStats() {
   const app = await launchOnKnownDate({ records: HISTORY });
   await app.pressTab('Stats');
@@ -54,146 +43,72 @@ async function openStats() {
   return app;
 }
 
-async function openPlan(options: LearnerOptions = {}) {
-  const app = await launchOnKnownDate(options);
-  await app.pressTab('Me');
-  await app.pressButton(/Study plan/);
-  await app.findByText('Words left');
-  return app;
-}
+it('offers a new learner the first words', async () => {
+  const app = await launchAsLearner();
+  await app.pressTab('Stats');
+  await app.findByText('No stats yet');
 
-describe('Stats', () => {
-  it('offers a new learner the first words', async () => {
-    const app = await launchAsLearner();
-    await app.pressTab('Stats');
-    await app.findByText('No stats yet');
+  await app.pressButton('Study words');
 
-    await app.pressButton('Study words');
-
-    expect(await findCard(app, 'schoolbag')).toBeTruthy();
-  });
-
-  it('shows every figure offline, from the Home tile', async () => {
-    const app = await launchOnKnownDate({ records: HISTORY });
-    await app.device.setOnline(false);
-
-    await app.pressButton('Stats, 13 min this week');
-
-    await app.findByText('21 min in all · 3 a day');
-    for (const label of [
-      '2 Mar: 13 min',
-      'Words learned 2',
-      'Mastered 1',
-      'Listening average 80',
-      'Reading average No score yet',
-      '2-day streak',
-      '1 Mar: checked in',
-      '2 Mar: not checked in',
-      'Stage 2: 1 word',
-      '2 Mar: 1 review',
-    ]) {
-      expect(await app.findByLabelText(label)).toBeTruthy();
-    }
-  });
-
-  it('shows the value of a tapped bar in the 30-day chart', async () => {
-    const app = await openStats();
-    await app.pressTab('30 days');
-
-    await app.pressButton('10 Feb: 31 min');
-
-    expect(await app.findByText('10 Feb: 31 min')).toBeTruthy();
-  });
-
-  it("shows the previous month's check-ins", async () => {
-    const app = await openStats();
-
-    await app.pressButton('Previous month');
-
-    expect(await app.findByLabelText('28 Feb: checked in')).toBeTruthy();
-  });
-
-  it("charts the tutors' ratings, oldest first, only while online", async () => {
-    const app = await launchOnKnownDate({ records: HISTORY });
-    await seedRatings(app.user.uid, [
-      [2, 3, 3],
-      [4, 3, 5],
-    ]);
-    await app.pressTab('Stats');
-    await app.findByLabelText('Fluency, oldest first: 2, 4');
-
-    await app.device.setOnline(false);
-
-    await waitFor(() => expect(app.queryByText('Ratings from your tutors')).toBeNull());
-  });
-
-  it('has no ratings chart without feedback', async () => {
-    const app = await openStats();
-
-    expect(app.queryByText('Ratings from your tutors')).toBeNull();
-  });
+  expect(await findCard(app, 'schoolbag')).toBeTruthy();
 });
 
-describe('Study plan', () => {
-  it('moves the finish date when the quota changes', async () => {
-    const app = await openPlan();
-    await app.findByText('Finishing on 26 Jun 2026');
+it('shows every figure offline, from the Home tile', async () => {
+  const app = await launchOnKnownDate({ records: HISTORY });
+  await app.device.setOnline(false);
 
-    await app.pressButton(/Daily new words/);
-    await app.pressTab('50');
-    await app.pressButton('Save');
+  await app.pressButton('Stats, 13 min this week');
 
-    expect(await app.findByText('Finishing on 14 Mar 2026')).toBeTruthy();
-  });
+  await app.findByText('21 min in all · 3 a day');
+  for (const label of [
+    '2 Mar: 13 min',
+    'Words learned 2',
+    'Mastered 1',
+    'Listening average 80',
+    'Reading average No score yet',
+    '2-day streak',
+    '1 Mar: checked in',
+    '2 Mar: not checked in',
+    'Stage 2: 1 word',
+    '2 Mar: 1 review',
+  ]) {
+    expect(await app.findByLabelText(label)).toBeTruthy();
+  }
+});
 
-  it('counts down to an exam date and applies the quota that finishes in time', async () => {
-    const app = await openPlan();
-    await app.pressButton(/Exam date/);
-    fireEvent.changeText(await app.findByDisplayValue('2026-04-01'), '2026-04-11');
-    await app.pressButton('Save');
-    await app.findByLabelText('40 days to your exam');
+it('shows the value of a tapped bar in the 30-day chart', async () => {
+  const app = await openStats();
+  await app.pressTab('30 days');
 
-    await app.pressButton('Switch to 15 a day');
+  await app.pressButton('10 Feb: 31 min');
 
-    expect(await app.findByText(/^You're on track/)).toBeTruthy();
-  });
+  expect(await app.findByText('10 Feb: 31 min')).toBeTruthy();
+});
 
-  it('removes the countdown with the exam date', async () => {
-    const app = await openPlan({ plan: { examDate: '2026-04-11' } });
+it("shows the previous month's check-ins", async () => {
+  const app = await openStats();
 
-    await app.pressButton('Remove the date');
+  await app.pressButton('Previous month');
 
-    await waitFor(() => expect(app.queryByText('days to your exam')).toBeNull());
-  });
+  expect(await app.findByLabelText('28 Feb: checked in')).toBeTruthy();
+});
 
-  it('suggests a scenario once the goal is English at work', async () => {
-    const app = await openPlan();
-    await app.findByText("Listening · Today's pick");
+it("charts the tutors' ratings, oldest first, only while online", async () => {
+  const app = await launchOnKnownDate({ records: HISTORY });
+  await seedRatings(app.user.uid, [
+    [2, 3, 3],
+    [4, 3, 5],
+  ]);
+  await app.pressTab('Stats');
+  await app.findByLabelText('Fluency, oldest first: 2, 4');
 
-    await app.pressButton(/Goal/);
-    await app.pressRadio(/English at work/);
+  await app.device.setOnline(false);
 
-    expect(await app.findByText('Speaking · Towards your goal')).toBeTruthy();
-  });
+  await waitFor(() => expect(app.queryByText('Ratings from your tutors')).toBeNull());
+});
 
-  it('saves a new stage on the profile', async () => {
-    const app = await openPlan();
+it('has no ratings chart without feedback', async () => {
+  const app = await openStats();
 
-    await app.pressButton(/Primary school/);
-    await app.pressRadio(/Adult/);
-
-    await waitFor(async () =>
-      expect(await readDocument(`users/${app.user.uid}`)).toMatchObject({ stage: 'adult' }),
-    );
-  });
-
-  it('explains that a new goal needs the network', async () => {
-    const app = await openPlan();
-    await app.device.setOnline(false);
-
-    await app.pressButton(/Goal/);
-    await app.pressRadio(/English at work/);
-
-    expect(await app.findByText("You're offline. Connect and try again.")).toBeTruthy();
-  });
+  expect(app.queryByText('Ratings from your tutors')).toBeNull();
 });
