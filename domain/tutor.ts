@@ -8,7 +8,7 @@ export const SLOT_MINUTES = 30;
 export const PUBLISHED_DAY_COUNT = 14;
 export const MAX_BIO_LENGTH = 300;
 export const MAX_DAY_OFF_COUNT = 120;
-export const MAX_WEEKLY_SLOT_COUNT = (7 * 24 * 60) / SLOT_MINUTES;
+const MAX_WEEKLY_SLOT_COUNT = (7 * 24 * 60) / SLOT_MINUTES;
 /** How many open slots a tutor's card carries. */
 export const NEXT_SLOT_COUNT = 4;
 export const TUTOR_PAGE_SIZE = 20;
@@ -17,7 +17,7 @@ export const tutorAccentSchema = z.enum(['us', 'uk', 'ca', 'au', 'nz', 'ie', 'za
 export type TutorAccent = z.infer<typeof tutorAccentSchema>;
 
 /** `weekday` 1 is Monday. `startTime` is wall-clock `HH:mm`, on the hour or the half hour. */
-export const weeklySlotSchema = z.object({
+const weeklySlotSchema = z.object({
   weekday: z.int().min(1).max(7),
   startTime: z.string().regex(/^([01]\d|2[0-3]):[03]0$/),
 });

@@ -61,7 +61,7 @@ export const cancelSessionContract = {
 };
 
 /** What the server's `VideoServer` issues and the app's `VideoProvider` joins with. */
-export const videoCredentialsSchema = z.object({
+const videoCredentialsSchema = z.object({
   roomName: z.string(),
   participantId: z.string(),
   token: z.string(),

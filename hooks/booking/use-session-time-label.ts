@@ -8,7 +8,7 @@ import { useDateFormat } from '../use-date-format';
 import { useToday } from '../use-today';
 
 /** Returns a function that names the day of an instant: today, tomorrow, a weekday or a date. */
-function useDayLabel(): (instant: number) => string {
+export function useDayLabel(): (instant: number) => string {
   const { t } = useTranslation();
   const { clock } = useDependencies();
   const formatDate = useDateFormat();

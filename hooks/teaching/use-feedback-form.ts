@@ -72,6 +72,12 @@ export function useFeedbackEditor({
     saveDraft(latestDraft.current);
   }
 
+  /** The keyboard or the footer can cover the text below the word field, so a toast repeats it. */
+  function showWordError(text: string): void {
+    setWordError(text);
+    showToast({ text, isError: true });
+  }
+
   /** Returns the terms that it could not add. */
   async function addTerms(terms: string[]): Promise<string[]> {
     const { practiceWords, unknownTerms, excessTerms } = await addPracticeWords(
@@ -81,9 +87,9 @@ export function useFeedbackEditor({
     );
     changeDraft({ practiceWords });
     if (unknownTerms.length > 0) {
-      setWordError(t('teaching.feedback.unknownWords', { words: unknownTerms.join(', ') }));
+      showWordError(t('teaching.feedback.unknownWords', { words: unknownTerms.join(', ') }));
     } else if (excessTerms.length > 0) {
-      setWordError(t('teaching.feedback.tooManyWords', { max: MAX_PRACTICE_WORD_COUNT }));
+      showWordError(t('teaching.feedback.tooManyWords', { max: MAX_PRACTICE_WORD_COUNT }));
     } else {
       setWordError(null);
     }

@@ -2,7 +2,7 @@ export const live = {
   title: 'Live session',
   names: { learner: 'Your learner', tutor: 'Your tutor' },
   unavailableTitle: "Video sessions aren't available",
-  unavailableHint: "This version of Oriole can't make video calls. Please contact support.",
+  unavailableHint: "This version of Oriole can't make video calls. Update it to join.",
   earlyTitle: "The room isn't open yet",
   earlyHint: "It opens on {{day}} at {{time}}. Stay on this screen and you'll join automatically.",
   microphoneHint:

@@ -2,7 +2,7 @@ export const live = {
   title: '在线课堂',
   names: { learner: '学员', tutor: '外教' },
   unavailableTitle: '视频课暂不可用',
-  unavailableHint: '当前版本的莺语无法进行视频通话，请联系客服。',
+  unavailableHint: '当前版本不支持视频通话，请更新莺语。',
   earlyTitle: '课堂还没开放',
   earlyHint: '课堂将在{{day}} {{time}} 开放。留在此页，到时会自动进入。',
   microphoneHint: '口语课需要让 {{name}} 听到你的声音。请在系统设置中允许使用麦克风，然后重试。',

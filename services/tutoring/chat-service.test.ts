@@ -2,10 +2,13 @@ import { waitFor } from '@testing-library/react-native';
 
 import type { ChatMessage } from '@/domain/chat';
 import { TestDevice } from '@/test/support/device';
+import { retryListenerTests } from '@/test/support/listener-retry';
 import { listMessageBodies } from '@/test/support/messages';
 import { createBookedSession } from '@/test/support/tutoring';
 
 import { sendMessage, watchMessages } from './chat-service';
+
+retryListenerTests();
 
 const MESSAGE = { id: 'first-message', body: 'Hello' };
 

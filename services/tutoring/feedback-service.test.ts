@@ -2,12 +2,15 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createFeedbackDraft } from '@/domain/feedback-draft';
 import { TestDevice } from '@/test/support/device';
+import { retryListenerTests } from '@/test/support/listener-retry';
 import { createBookedSession, FEEDBACK_FORM, getSession } from '@/test/support/tutoring';
 
 import { getLocalValue } from '../database/local-values';
 import { getFeedbackDraftValue, saveDraft } from './draft-service';
 import { sendFeedback, watchRecentSentFeedback } from './feedback-service';
 import { watchFeedback } from './session-service';
+
+retryListenerTests();
 
 /** The rules deny feedback on a session that is still booked. */
 async function prepareDeniedFeedback() {

@@ -1,12 +1,5 @@
-import {
-  collection,
-  doc,
-  getDocFromServer,
-  orderBy,
-  type Query,
-  query,
-  where,
-} from 'firebase/firestore';
+import { collection, doc, orderBy, type Query, query, where } from 'firebase/firestore';
+import { doc as liteDoc, getDoc } from 'firebase/firestore/lite';
 
 import { cancelSessionContract, isReplyLost } from '@/domain/callables/tutoring';
 import { type Feedback, feedbackSchema } from '@/domain/feedback';
@@ -19,19 +12,13 @@ import {
 } from '@/domain/session';
 
 import type { Account } from '../account';
-import {
-  type Observer,
-  parseSnapshot,
-  type Unsubscribe,
-  watchDocument,
-  watchQuery,
-} from '../firebase/listeners';
+import { type Observer, type Unsubscribe, watchDocument, watchQuery } from '../firebase/listeners';
 import { fetchPage, type Page, type PageCursor } from '../firebase/pages';
 import { callFunction, requestServer } from '../firebase/requests';
 
 const SESSION_PAGE_SIZE = 20;
 
-function querySessions(
+export function querySessions(
   { firebase, uid }: Account,
   statuses: SessionStatus[],
   direction: 'asc' | 'desc',
@@ -52,10 +39,11 @@ export function watchSession(
   return watchDocument(doc(firebase.firestore, 'sessions', sessionId), sessionSchema, observer);
 }
 
-async function fetchSession(account: Account, sessionId: string): Promise<Session> {
-  const reference = doc(account.firebase.firestore, 'sessions', sessionId);
-  const snapshot = await requestServer(account, () => getDocFromServer(reference));
-  return parseSnapshot(snapshot, sessionSchema);
+/** Uses the Lite client, because the full one answers from a listener that may be behind. */
+async function fetchSession(account: Account, id: string): Promise<Session> {
+  const reference = liteDoc(account.firebase.firestoreLite, 'sessions', id);
+  const snapshot = await requestServer(account, () => getDoc(reference));
+  return sessionSchema.parse({ id, ...snapshot.data() });
 }
 
 /** Reports the user's booked and live sessions, the earliest first. */

@@ -82,6 +82,17 @@ describe("Home's next session", () => {
 
     await waitFor(() => expect(app.queryByText(/ · Emma$/)).toBeNull());
   });
+
+  it("shows the tutor's cancellation until it is dismissed", async () => {
+    const { tutor, sessionId, learner } = await createBookedSession();
+    await tutor.call(cancelSessionContract, { sessionId });
+    const app = await launchAsSessionLearner({ learner });
+    await app.findByText(/^Emma cancelled your session \(\w+ \d\d:\d\d\)/);
+
+    await app.pressButton('Got it');
+
+    await waitFor(() => expect(app.queryByText(/^Emma cancelled/)).not.toBeOnTheScreen());
+  });
 });
 
 describe('upcoming session', () => {
@@ -167,6 +178,17 @@ describe('past session', () => {
 
     expect(await app.findByText('Clear and confident.')).toBeOnTheScreen();
     expect(app.getByLabelText('Pronunciation 3 out of 5')).toBeOnTheScreen();
+  });
+
+  it('leads from a tutor without a free time to the list of tutors', async () => {
+    const { app, tutor, sessionId } = await openBookedSession();
+    await app.findByRole('button', { name: 'Cancel session' });
+    await tutor.call(cancelSessionContract, { sessionId });
+    await app.pressButton('Book this tutor again');
+
+    await app.pressButton('Find another tutor');
+
+    expect(await app.findByRole('tab', { name: 'Find a tutor', selected: true })).toBeOnTheScreen();
   });
 
   it('shows the chat', async () => {

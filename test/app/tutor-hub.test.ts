@@ -113,7 +113,7 @@ describe('tutor list', () => {
     const app = await openHubWithTutors(['daily', 'travel']);
     await app.findByText('Tutor 0');
 
-    await app.pressButton(/^Travel$/);
+    fireEvent.press(app.getByLabelText('Travel'));
 
     expect(await app.findByText('Tutor 1')).toBeOnTheScreen();
     expect(app.queryByText('Tutor 0')).toBeNull();

@@ -56,7 +56,7 @@ export function BookingSheet({ selection, onClose }: BookingSheetProps): ReactEl
   };
   const openStore = (): void => {
     form.reset();
-    navigation.navigate('Store');
+    navigation.navigate('Store', { product: 'credits_5' });
   };
 
   if (slotRefusal) {

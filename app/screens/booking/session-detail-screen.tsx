@@ -63,7 +63,7 @@ function SessionOverview({ session, now }: SessionProps): ReactElement {
         </AppText>
         <Row gap="sm" isWrapping>
           <AppText variant="caption" color={colors.textSecondary}>
-            {formatDate(startAt, 'date')}
+            {`${formatDate(startAt, 'date')} · ${formatDate(startAt, 'weekday')}`}
           </AppText>
           <StatusTag session={session} now={now} />
         </Row>

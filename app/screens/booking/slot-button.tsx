@@ -6,8 +6,10 @@ import { Touchable } from '@/components/touchable';
 import { colors, gradients, radii, sizes, spacing } from '@/constants/theme';
 
 interface SlotButtonProps {
-  text: string;
-  /** What a screen reader says instead of `text`. */
+  time: string;
+  /** The day or the status, above `time`. */
+  caption?: string;
+  /** What a screen reader says instead of `caption` and `time`. */
   label: string;
   isTaken?: boolean;
   onPress(): void;
@@ -15,7 +17,8 @@ interface SlotButtonProps {
 }
 
 export function SlotButton({
-  text,
+  time,
+  caption,
   label,
   isTaken,
   onPress,
@@ -28,8 +31,13 @@ export function SlotButton({
       onPress={onPress}
       style={[styles.button, isTaken && styles.taken, style]}
     >
-      <AppText variant="caption" face="semibold" isCentered>
-        {text}
+      {caption && (
+        <AppText variant="tag" color={colors.textSecondary} numberOfLines={1} adjustsFontSizeToFit>
+          {caption}
+        </AppText>
+      )}
+      <AppText variant="label" face="bold">
+        {time}
       </AppText>
     </Touchable>
   );
@@ -37,7 +45,8 @@ export function SlotButton({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.button,
+    alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.xs,
     borderRadius: radii.control,

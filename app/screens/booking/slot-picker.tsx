@@ -32,7 +32,7 @@ export function SlotPicker({ slots, onSelect }: SlotPickerProps): ReactElement {
   const [chosenDate, setChosenDate] = useState(openSlotDates[0] ?? today);
   const selectedDate = chosenDate < today ? today : chosenDate;
   const daySlots = slots.filter((slot) => getDate(slot) === selectedDate);
-  const emptyNote = openSlotDates.length === 0 ? 'noSlots' : 'noSlotsOnDay';
+  const noteKey = openSlotDates.includes(selectedDate) ? 'timeZoneNote' : 'noSlotsOnDay';
 
   return (
     <>
@@ -47,12 +47,12 @@ export function SlotPicker({ slots, onSelect }: SlotPickerProps): ReactElement {
             {daySlots.map((slot) => {
               const time = formatDate(slot.startAt, 'time');
               const isTaken = slot.status === 'taken';
-              const text = isTaken ? t('booking.tutor.takenSlot', { time }) : time;
               return (
                 <SlotButton
                   key={slot.id}
-                  text={text}
-                  label={text}
+                  time={time}
+                  caption={isTaken ? t('booking.tutor.taken') : undefined}
+                  label={isTaken ? t('booking.tutor.takenSlot', { time }) : time}
                   isTaken={isTaken}
                   onPress={() => onSelect(slot)}
                   style={styles.slot}
@@ -62,7 +62,7 @@ export function SlotPicker({ slots, onSelect }: SlotPickerProps): ReactElement {
           </Row>
         )}
         <AppText variant="caption" color={colors.textSecondary} isCentered>
-          {t(`booking.tutor.${openSlotDates.includes(selectedDate) ? 'timeZoneNote' : emptyNote}`)}
+          {t(`booking.tutor.${noteKey}`)}
         </AppText>
       </Card>
     </>

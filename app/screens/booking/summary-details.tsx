@@ -13,20 +13,21 @@ const SEPARATOR = ' · ';
 export function SummaryDetails({ summary }: { summary: LearnerSummary }): ReactElement {
   const { t } = useTranslation();
   const { stage, goal, forgottenWords, lastFeedback } = summary;
-  const feedbackParts = lastFeedback && [
-    ...RATED_SKILLS.map(
-      (skill) => `${t(`booking.feedback.skills.${skill}`)} ${lastFeedback[skill]}`,
-    ),
-    lastFeedback.comment,
-  ];
+  const ratings =
+    lastFeedback &&
+    RATED_SKILLS.map((skill) => `${t(`booking.feedback.skills.${skill}`)} ${lastFeedback[skill]}`);
   return (
-    <Column gap="sm">
+    <Column>
       <SummaryField
         label={t('booking.summary.stageAndGoal')}
         values={[stage && t(`common.stages.${stage}`), goal && t(`common.goals.${goal}`)]}
       />
       <SummaryField label={t('booking.summary.forgottenWords')} values={forgottenWords} />
-      <SummaryField label={t('booking.summary.lastFeedback')} values={feedbackParts ?? []} />
+      <SummaryField
+        label={t('booking.summary.lastFeedback')}
+        values={ratings ?? []}
+        comment={lastFeedback?.comment}
+      />
     </Column>
   );
 }
@@ -34,9 +35,11 @@ export function SummaryDetails({ summary }: { summary: LearnerSummary }): ReactE
 interface SummaryFieldProps {
   label: string;
   values: (string | null)[];
+  /** A paragraph below `values`. */
+  comment?: string;
 }
 
-function SummaryField({ label, values }: SummaryFieldProps): ReactElement | null {
+function SummaryField({ label, values, comment }: SummaryFieldProps): ReactElement | null {
   const text = values.filter(Boolean).join(SEPARATOR);
   if (text === '') return null;
   return (
@@ -45,6 +48,7 @@ function SummaryField({ label, values }: SummaryFieldProps): ReactElement | null
         {label}
       </AppText>
       <AppText variant="caption">{text}</AppText>
+      {!!comment && <AppText variant="caption">{comment}</AppText>}
     </Column>
   );
 }

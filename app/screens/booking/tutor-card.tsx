@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
@@ -8,14 +8,14 @@ import { Row } from '@/components/layout';
 import { Touchable } from '@/components/touchable';
 import { colors } from '@/constants/theme';
 import { listNextSlots, type NextSlot, type Tutor } from '@/domain/tutor';
-import { useSessionTimeLabel } from '@/hooks/booking/use-session-time-label';
+import { useDayLabel } from '@/hooks/booking/use-session-time-label';
+import { useDateFormat } from '@/hooks/use-date-format';
 import { useNow } from '@/hooks/use-now';
 
 import { SlotButton } from './slot-button';
 import { TutorIdentity } from './tutor-identity';
 
-/** Below this window width, at the default text size, a third slot does not fit on the card. */
-const THREE_SLOT_WIDTH = 360;
+const SHOWN_SLOT_COUNT = 3;
 
 interface TutorCardProps {
   tutor: Tutor;
@@ -25,10 +25,9 @@ interface TutorCardProps {
 
 export function TutorCard({ tutor, onOpen, onSelectSlot }: TutorCardProps): ReactElement {
   const { t } = useTranslation();
-  const getTimeLabel = useSessionTimeLabel();
-  const { width, fontScale } = useWindowDimensions();
-  const slotCount = width / fontScale < THREE_SLOT_WIDTH ? 2 : 3;
-  const slots = listNextSlots(tutor, useNow()).slice(0, slotCount);
+  const getDayLabel = useDayLabel();
+  const formatDate = useDateFormat();
+  const slots = listNextSlots(tutor, useNow()).slice(0, SHOWN_SLOT_COUNT);
 
   return (
     <Card>
@@ -41,12 +40,14 @@ export function TutorCard({ tutor, onOpen, onSelectSlot }: TutorCardProps): Reac
       {slots.length > 0 && (
         <Row gap="sm" style={styles.slots}>
           {slots.map((slot) => {
-            const time = getTimeLabel(slot.startAt);
+            const day = getDayLabel(slot.startAt);
+            const time = formatDate(slot.startAt, 'time');
             return (
               <SlotButton
                 key={slot.id}
-                text={time}
-                label={t('booking.hub.bookSlot', { name: tutor.name, time })}
+                caption={day}
+                time={time}
+                label={t('booking.hub.bookSlot', { name: tutor.name, day, time })}
                 onPress={() => onSelectSlot(slot)}
                 style={styles.slot}
               />

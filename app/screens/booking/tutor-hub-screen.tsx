@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -16,9 +16,16 @@ import { NothingToBook, TutorList } from './tutor-list';
 
 const SECTIONS = ['tutors', 'sessions'] as const;
 
-export function TutorHubScreen(): ReactElement {
+type Section = (typeof SECTIONS)[number];
+
+export function TutorHubScreen({
+  route,
+}: StaticScreenProps<{ section: Section } | undefined>): ReactElement {
   const { t } = useTranslation();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>('tutors');
+  const navigation = useNavigation();
+  const section = route.params?.section ?? 'tutors';
+  const setSection = (value: Section): void =>
+    navigation.dispatch(CommonActions.setParams({ section: value }));
   const choices = SECTIONS.map((value) => ({ value, label: t(`booking.sections.${value}`) }));
 
   return (
@@ -63,7 +70,7 @@ function SessionBalance(): ReactElement {
   return (
     <Touchable
       aria-label={label}
-      onPress={() => navigation.navigate('Store')}
+      onPress={() => navigation.navigate('Store', { product: 'credits_5' })}
       style={styles.balance}
     >
       <GoldPill icon="ticket" text={t('booking.sessionCount', { count })} label={label} />

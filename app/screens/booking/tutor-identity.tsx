@@ -41,7 +41,7 @@ export function TutorIdentity({
         </Row>
         <Row gap="xs" isWrapping>
           {topics.map((topic) => (
-            <Tag key={topic} label={t(`common.topics.${topic}`)} />
+            <Tag key={topic} label={t(`booking.shortTopics.${topic}`)} />
           ))}
         </Row>
       </Column>

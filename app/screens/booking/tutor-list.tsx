@@ -20,7 +20,7 @@ export function TutorList(): ReactElement {
   const query = useTutorList(topic);
   const topicChoices = [
     { value: null, label: t('common.all') },
-    ...topicSchema.options.map((value) => ({ value, label: t(`booking.topicFilters.${value}`) })),
+    ...topicSchema.options.map((value) => ({ value, label: t(`booking.shortTopics.${value}`) })),
   ];
 
   const closeSheet = (isSlotStale: boolean): void => {

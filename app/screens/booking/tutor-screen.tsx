@@ -35,7 +35,7 @@ export function TutorScreen({ route }: TutorScreenProps): ReactElement {
               onSelectSlot={(slot) => setSelection({ tutor, slot, preferredTopic: topic })}
             />
           ) : (
-            <MissingTutor />
+            <OtherTutorsOffer cause="missing" />
           )
         }
       </QueryView>
@@ -57,22 +57,36 @@ function TutorSchedule({ tutor, onSelectSlot }: TutorScheduleProps): ReactElemen
         {tutor.bio !== '' && <AppText color={colors.textSecondary}>{tutor.bio}</AppText>}
       </Card>
       <QueryView query={useTutorSlots(tutor.id)} skeletonHeights={[120, 140]}>
-        {(slots) => <SlotPicker slots={slots} onSelect={onSelectSlot} />}
+        {(slots) =>
+          slots.length > 0 ? (
+            <SlotPicker slots={slots} onSelect={onSelectSlot} />
+          ) : (
+            <OtherTutorsOffer cause="noSlots" />
+          )
+        }
       </QueryView>
     </>
   );
 }
 
-function MissingTutor(): ReactElement {
+function OtherTutorsOffer({ cause }: { cause: 'missing' | 'noSlots' }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <EmptyState
-      icon="person"
+      icon={cause === 'missing' ? 'person' : 'calendar'}
       tone="tutor"
-      title={t('booking.tutor.missingTitle')}
-      hint={t('booking.tutor.missingHint')}
-      action={{ label: t('common.back'), onPress: navigation.goBack }}
+      title={t(`booking.tutor.${cause}Title`)}
+      hint={t(`booking.tutor.${cause}Hint`)}
+      action={{
+        label: t('booking.tutor.findAnother'),
+        onPress: () =>
+          navigation.navigate(
+            'LearnerTabs',
+            { screen: 'Tutors', params: { section: 'tutors' } },
+            { pop: true },
+          ),
+      }}
     />
   );
 }

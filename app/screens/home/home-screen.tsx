@@ -7,6 +7,7 @@ import { useNextSession } from '@/hooks/booking/use-next-session';
 import { useRefreshBySync } from '@/hooks/use-sync-status';
 import { type DailyStatus, useDailyStatus } from '@/hooks/words/use-daily-status';
 
+import { CancellationNotice } from '../booking/cancellation-notice';
 import { SessionCard } from '../booking/session-card';
 import { OfflineNotice } from '../offline-notice';
 import { PracticeSuggestion } from '../plan/practice-suggestion';
@@ -42,6 +43,7 @@ function Destinations({ status }: { status: DailyStatus }): ReactElement {
   const session = useNextSession();
   return (
     <>
+      <CancellationNotice />
       {session ? <SessionCard session={session} /> : <PracticeSuggestion />}
       <ModuleTiles status={status} />
       {session && <PracticeSuggestion />}

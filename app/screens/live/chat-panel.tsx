@@ -152,7 +152,7 @@ function Composer({ chat }: { chat: Chat }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  frame: { flex: 1, flexDirection: 'row' },
+  frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.scrim },
   panel: {
     width: '84%',
     gap: spacing.md,

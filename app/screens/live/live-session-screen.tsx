@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/empty-state';
 import { BackHeader } from '@/components/headers';
+import { Spacer } from '@/components/layout';
 import { ErrorState, QueryView, Skeleton } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { useAccount } from '@/contexts/account-context';
@@ -96,11 +97,15 @@ function LobbyContent({ session, otherName, call, state }: ParticipantCall): Rea
   switch (state.status) {
     case 'microphone-denied':
       return (
-        <PermissionDenied
-          kind="microphone"
-          hint={t('live.microphoneHint', { name: otherName })}
-          onRetry={() => call.start()}
-        />
+        <>
+          <Spacer />
+          <PermissionDenied
+            kind="microphone"
+            hint={t('live.microphoneHint', { name: otherName })}
+            onRetry={() => call.start()}
+          />
+          <Spacer />
+        </>
       );
     case 'early':
       return (

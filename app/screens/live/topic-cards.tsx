@@ -11,13 +11,13 @@ import { Column, Row } from '@/components/layout';
 import { Sheet } from '@/components/sheet';
 import { Tag } from '@/components/tag';
 import { Touchable } from '@/components/touchable';
+import { useIsShortScreen } from '@/components/use-screen-size';
 import { colors, sizes, spacing } from '@/constants/theme';
 import type { Topic, TopicCard } from '@/domain/content/speaking';
 import { orderTopicCards } from '@/domain/topic-cards';
 import { useCatalog } from '@/hooks/use-catalog';
 
 import { RetryNotice } from '../booking/retry-notice';
-import { useIsShortScreen } from './use-is-short-screen';
 
 interface TopicCardsProps {
   topic: Topic;
@@ -85,12 +85,12 @@ function CardSummary({ card }: { card: TopicCard }): ReactElement {
           </AppText>
           <Icon name="expand" size={16} color={colors.textSecondary} />
         </Row>
-        <AppText variant="caption" numberOfLines={isShort ? 1 : 3}>
+        <AppText variant={isShort ? 'caption' : 'body'} numberOfLines={isShort ? 2 : 3}>
           {card.prompts[0]}
         </AppText>
         {!isShort && (
           <AppText variant="caption" color={colors.accent} numberOfLines={1}>
-            {card.phrases.join(' · ')}
+            {card.phrases[0]}
           </AppText>
         )}
       </Touchable>
@@ -106,7 +106,7 @@ function CardSheet({ card, onClose }: { card: TopicCard; onClose(): void }): Rea
       <SectionHeading title={t('live.topicCard.prompts')} />
       {card.prompts.map((prompt, index) => (
         <Row key={prompt} style={styles.prompt}>
-          <AppText face="bold" color={colors.accent}>
+          <AppText face="bold" color={colors.accent} style={styles.number}>
             {index + 1}
           </AppText>
           <AppText style={styles.text}>{prompt}</AppText>
@@ -132,5 +132,6 @@ const styles = StyleSheet.create({
   tag: { flex: 1, alignItems: 'flex-start' },
   summary: { minHeight: sizes.touchTarget, gap: spacing.xs },
   prompt: { alignItems: 'flex-start' },
+  number: { fontVariant: ['tabular-nums'] },
   text: { flex: 1 },
 });

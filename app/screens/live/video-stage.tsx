@@ -9,12 +9,12 @@ import { Icon } from '@/components/icon';
 import { Column } from '@/components/layout';
 import { Tag } from '@/components/tag';
 import { Touchable } from '@/components/touchable';
+import { useIsShortScreen } from '@/components/use-screen-size';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Chat } from '@/hooks/live/use-chat';
 
 import type { Room } from './room';
 import { StageStatus } from './stage-status';
-import { useIsShortScreen } from './use-is-short-screen';
 
 const PREVIEW_SIZE = { width: 88, height: 118 };
 const SHORT_PREVIEW_SIZE = { width: 60, height: 80 };

@@ -14,10 +14,10 @@ import { useProfileEditor, useProfileSource } from '@/hooks/teaching/use-profile
 import { useToday } from '@/hooks/use-today';
 import { HOURS_DRAFT } from '@/services/tutoring/draft-service';
 
-import { CardTimeZoneNotice } from './availability-summary';
 import { DaysOffEditor } from './days-off-editor';
 import { Hint } from './hint';
 import { LoadingScreen } from './loading-screen';
+import { TimeZoneNotice } from './time-zone-notice';
 import { WeeklyHoursEditor } from './weekly-hours-editor';
 
 const SECTIONS = ['weeklyHours', 'daysOff'] as const;
@@ -77,7 +77,7 @@ function AvailabilityEditor({
         tone="tutor"
         onChange={setSection}
       />
-      <CardTimeZoneNotice timeZone={tutor.timeZone} />
+      <TimeZoneNotice timeZone={tutor.timeZone} />
       {section === 'weeklyHours' ? (
         <WeeklyHoursEditor
           weeklySlots={fields.weeklySlots}

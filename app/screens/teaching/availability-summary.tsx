@@ -8,36 +8,31 @@ import { TouchableCard } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout';
 import { Menu, MenuItem } from '@/components/menu';
-import { Notice } from '@/components/notice';
 import { Touchable } from '@/components/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
-import { getTimeZoneLabel } from '@/domain/time-zones';
+import { useDependencies } from '@/contexts/dependencies-context';
 import type { Tutor } from '@/domain/tutor';
-import { getDayTimes, WEEKDAYS } from '@/domain/weekly-hours';
+import { formatTimeRange, getDayTimes, listTimeRanges, WEEKDAYS } from '@/domain/weekly-hours';
 import { useHoursLabel } from '@/hooks/teaching/use-hours-label';
 import { useWeekdayLabel } from '@/hooks/teaching/use-weekday-label';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useToday } from '@/hooks/use-today';
 
 import { TutorIdentity } from '../booking/tutor-identity';
-
-export function CardTimeZoneNotice({ timeZone }: { timeZone: string }): ReactElement {
-  const { t } = useTranslation();
-  const text = t('teaching.availability.timeZone', { zone: getTimeZoneLabel(timeZone) });
-  return <Notice icon="earth" iconColor={colors.accent} text={text} />;
-}
+import { TimeZoneNotice } from './time-zone-notice';
 
 /** The saved week, days off and card, each of which opens its editor. */
 export function AvailabilitySummary({ tutor }: { tutor: Tutor }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatDate = useDateFormat();
+  const phoneTimeZone = useDependencies().clock.getTimeZone();
   const today = useToday();
   const daysOff = tutor.daysOff.filter((date) => date >= today).sort();
 
   return (
     <>
-      <CardTimeZoneNotice timeZone={tutor.timeZone} />
+      {tutor.timeZone !== phoneTimeZone && <TimeZoneNotice timeZone={tutor.timeZone} />}
       <Menu>
         {WEEKDAYS.map((weekday) => (
           <DayRow
@@ -82,12 +77,14 @@ function DayRow({ weekday, dayTimes }: { weekday: number; dayTimes: string[] }):
         <AppText variant="label" style={styles.weekday}>
           {name}
         </AppText>
-        <AppText
-          color={dayTimes.length > 0 ? colors.accent : colors.textSecondary}
-          style={styles.hours}
-        >
-          {hours}
-        </AppText>
+        <Row isFlexible isWrapping style={styles.hours}>
+          {dayTimes.length === 0 && <AppText color={colors.textSecondary}>{hours}</AppText>}
+          {listTimeRanges(dayTimes).map((range) => (
+            <AppText key={range.startTime} color={colors.accent}>
+              {formatTimeRange(range)}
+            </AppText>
+          ))}
+        </Row>
         <Icon name="chevron-forward" color={colors.textSecondary} />
       </Row>
     </Touchable>
@@ -96,6 +93,6 @@ function DayRow({ weekday, dayTimes }: { weekday: number; dayTimes: string[] }):
 
 const styles = StyleSheet.create({
   day: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
-  weekday: { minWidth: sizes.touchTarget },
-  hours: { flex: 1 },
+  weekday: { minWidth: sizes.touchTarget + spacing.xs },
+  hours: { rowGap: 0 },
 });

@@ -5,15 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/layout';
+import { colors, sizes, spacing } from '@/constants/theme';
 import { useOverlays } from '@/contexts/overlay-context';
 import { addLocalDays, listWeekDates } from '@/domain/local-date';
 import { MAX_DAY_OFF_COUNT } from '@/domain/tutor';
 import { toggleValues, WEEKDAYS } from '@/domain/weekly-hours';
+import { useWeekdayLabel } from '@/hooks/teaching/use-weekday-label';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useToday } from '@/hooks/use-today';
 
 import { Hint } from './hint';
-import { CellRow, ToggleCell } from './toggle-cell';
+import { CellRow, MAX_CELL_FONT_SCALE, ToggleCell } from './toggle-cell';
 
 const WEEKS_PER_PAGE = 4;
 
@@ -28,6 +30,7 @@ export function DaysOffEditor({ daysOff, onChange }: DaysOffEditorProps): ReactE
   const { t } = useTranslation();
   const { showToast } = useOverlays();
   const formatDate = useDateFormat();
+  const getWeekdayLabel = useWeekdayLabel();
   const today = useToday();
   const [pageIndex, setPageIndex] = useState(0);
   const weeks = Array.from({ length: WEEKS_PER_PAGE }, (_, index) =>
@@ -64,13 +67,27 @@ export function DaysOffEditor({ daysOff, onChange }: DaysOffEditorProps): ReactE
         />
       </Row>
       <View>
+        <CellRow>
+          {WEEKDAYS.map((weekday) => (
+            <AppText
+              key={weekday}
+              aria-hidden
+              variant="tag"
+              color={colors.textSecondary}
+              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+              isCentered
+              style={styles.weekday}
+            >
+              {getWeekdayLabel(weekday)}
+            </AppText>
+          ))}
+        </CellRow>
         {weeks.map((dates) => (
           <CellRow key={dates[0]}>
             {dates.map((date) => (
               <ToggleCell
                 key={date}
-                text={formatDate(date, 'weekday')}
-                caption={String(Number(date.slice(-2)))}
+                text={String(Number(date.slice(-2)))}
                 label={`${formatDate(date, 'weekday')} ${formatDate(date, 'day')}`}
                 isOn={daysOff.includes(date)}
                 isDisabled={date < today && !daysOff.includes(date)}
@@ -84,4 +101,7 @@ export function DaysOffEditor({ daysOff, onChange }: DaysOffEditorProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({ months: { flex: 1 } });
+const styles = StyleSheet.create({
+  months: { flex: 1 },
+  weekday: { flex: 1, minWidth: sizes.touchTarget, marginBottom: spacing.sm },
+});

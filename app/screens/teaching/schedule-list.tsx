@@ -85,7 +85,7 @@ export function ScheduleList({ query, hasWeeklyHours }: ScheduleListProps): Reac
               title={t('teaching.schedule.emptyTitle')}
               hint={t(`teaching.schedule.${hasWeeklyHours ? 'emptyHint' : 'noHoursHint'}`)}
               action={{
-                label: t('teaching.schedule.setHours'),
+                label: t(`teaching.schedule.${hasWeeklyHours ? 'changeHours' : 'setHours'}`),
                 onPress: () => navigation.navigate('Availability', {}),
               }}
             />

@@ -14,6 +14,7 @@ import type { Tutor } from '@/domain/tutor';
 import { useOwnCard } from '@/hooks/teaching/use-profile-editor';
 import { useSchedule } from '@/hooks/teaching/use-tutor-sessions';
 
+import { CancellationNotice } from '../booking/cancellation-notice';
 import { AvailabilitySummary } from './availability-summary';
 import { ScheduleList } from './schedule-list';
 
@@ -82,7 +83,7 @@ function ScheduleSections({ tutor }: { tutor: Tutor }): ReactElement {
             timeZone={isAvailabilityShown ? tutor.timeZone : undefined}
             action={
               <IconButton
-                icon="id-card-outline"
+                icon="create-outline"
                 label={t('teaching.card.edit')}
                 onPress={() => navigation.navigate('CardEditor')}
               />
@@ -97,6 +98,7 @@ function ScheduleSections({ tutor }: { tutor: Tutor }): ReactElement {
         </>
       }
     >
+      {!isAvailabilityShown && <CancellationNotice />}
       {isAvailabilityShown ? (
         <AvailabilitySummary tutor={tutor} />
       ) : (

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
 /** Keeps seven cells in a row legible on a narrow phone. */
-const MAX_CELL_FONT_SCALE = 1.2;
+export const MAX_CELL_FONT_SCALE = 1.2;
 
 interface ToggleCellProps {
   role?: 'checkbox' | 'tab';

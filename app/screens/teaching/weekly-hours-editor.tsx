@@ -1,3 +1,4 @@
+import { minutesInHour } from 'date-fns/constants';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,7 @@ import { Card } from '@/components/card';
 import { SectionHeading } from '@/components/headers';
 import { Row } from '@/components/layout';
 import { spacing } from '@/constants/theme';
-import type { WeeklySlot } from '@/domain/tutor';
+import { SLOT_MINUTES, type WeeklySlot } from '@/domain/tutor';
 import {
   formatTimeRange,
   getDayTimes,
@@ -66,12 +67,13 @@ export function WeeklyHoursEditor({
       <CellRow>
         {WEEKDAYS.map((day) => {
           const count = getDayTimes(weeklySlots, day).length;
+          const hours = (count * SLOT_MINUTES) / minutesInHour;
           return (
             <ToggleCell
               key={day}
               role="tab"
               text={getWeekdayLabel(day)}
-              caption={count > 0 ? String(count) : '–'}
+              caption={count > 0 ? t('teaching.availability.hourCount', { hours }) : '–'}
               label={t('teaching.availability.dayTab', { weekday: getWeekdayLabel(day), count })}
               isOn={day === weekday}
               onPress={() => onSelectWeekday(day)}

@@ -154,7 +154,7 @@ test('no tutors', async ({ phone }) => {
   await phone.pressTab(t('common.tabs.tutor'));
   await phone.expectText(t('booking.hub.noTutorsTitle'));
   await phone.captureScreen('tutor-hub', 'no-tutors');
-  await phone.pressButton(t('booking.topicFilters.travel'));
+  await phone.pressButton(t('booking.shortTopics.travel'));
   await phone.expectText(t('booking.hub.noMatchTitle'));
   await phone.captureScreen('tutor-hub', 'no-match');
 });
@@ -172,6 +172,9 @@ test('my sessions', async ({ phone }) => {
   const startsInMs = minutesToMilliseconds(42);
   const { sessionId } = await createBookedSession({ learner, tutor, topic: 'travel', startsInMs });
   await phone.expectText(/Emma Wilson/);
+  await phone.expectText(t('booking.cancellation.dismiss'));
+  await phone.captureScreen('home', 'cancellation');
+  await phone.pressButton(t('booking.cancellation.dismiss'));
   await phone.captureScreen('home', 'next-session');
 
   await moveSession(sessionId, minutesToMilliseconds(3));
@@ -196,6 +199,6 @@ test('my sessions', async ({ phone }) => {
   await phone.page.getByText('How do I spell luggage?').scrollIntoViewIfNeeded();
   await phone.captureScreen('session-detail', 'chat');
   await phone.pressButton(t('booking.detail.bookAgain'));
-  await phone.expectText(t('booking.tutor.noSlots'));
+  await phone.expectText(t('booking.tutor.noSlotsTitle'));
   await phone.captureScreen('tutor', 'no-slots');
 });

@@ -133,6 +133,9 @@ test('teaching day', async ({ phone }) => {
 
   await phone.signIn(tutor.contact);
   await phone.expectText(t('teaching.schedule.practiceTogether'));
+  await phone.expectText(t('booking.cancellation.dismiss'));
+  await phone.captureScreen('schedule', 'cancellation');
+  await phone.pressButton(t('booking.cancellation.dismiss'));
   await phone.captureScreen('schedule', 'sessions');
   await phone.pressButton('Xiaoyu');
   await phone.captureScreen('tutor-session', 'upcoming');
@@ -155,7 +158,10 @@ test('teaching day', async ({ phone }) => {
   await phone.captureScreen('feedback-form', 'draft');
   await phone.typeText(t('teaching.feedback.wordField'), 'passport, ticket, lugage');
   await phone.pressButton(t('teaching.feedback.addWord'));
-  await phone.expectText(t('teaching.feedback.unknownWords', { words: 'lugage' }));
+  const wordError = t('teaching.feedback.unknownWords', { words: 'lugage' });
+  await phone.expectText(wordError);
+  // The second match is the toast.
+  await phone.page.getByText(wordError).nth(1).waitFor({ state: 'hidden' });
   await phone.getControl('button', 'straight').scrollIntoViewIfNeeded();
   await phone.captureScreen('feedback-form', 'unknown-word');
   await pressBack(phone);
