@@ -31,7 +31,7 @@ export function TabBar({
         role="tablist"
         style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
       >
-        {state.routes.map(({ name }, index) => {
+        {state.routes.map(({ name, params }, index) => {
           const design = designs[name];
           return (
             design && (
@@ -39,7 +39,7 @@ export function TabBar({
                 key={name}
                 {...design}
                 isSelected={index === state.index}
-                onPress={() => navigation.navigate(name)}
+                onPress={() => navigation.navigate(name, params)}
               />
             )
           );

@@ -83,6 +83,16 @@ describe("Home's next session", () => {
     await waitFor(() => expect(app.queryByText(/ · Emma$/)).toBeNull());
   });
 
+  it('stays selected after a visit to another tab', async () => {
+    const app = await launchAsLearner();
+    await openMySessions(app);
+
+    await app.pressTab('Home');
+    await app.pressTab('Tutors');
+
+    expect(await app.findByRole('tab', { name: 'My sessions', selected: true })).toBeOnTheScreen();
+  });
+
   it("shows the tutor's cancellation until it is dismissed", async () => {
     const { tutor, sessionId, learner } = await createBookedSession();
     await tutor.call(cancelSessionContract, { sessionId });
