@@ -69,7 +69,7 @@ export const booking = {
   },
   summary: {
     share: 'Share my study summary',
-    shareHint: 'Optional. Only this tutor sees it.',
+    shareHint: 'Optional, and only for this tutor. They always see your name and stage.',
     sharedTitle: 'What you shared with your tutor',
     stageAndGoal: 'Stage and goal',
     forgottenWords: 'Most-forgotten words',

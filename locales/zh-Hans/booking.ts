@@ -63,7 +63,7 @@ export const booking = {
   },
   summary: {
     share: '把我的学习概况告诉外教',
-    shareHint: '可选，只有这位外教能看到',
+    shareHint: '可选，只给这位外教看。不勾选时，外教只看到昵称和学习阶段',
     sharedTitle: '已分享给外教的学习概况',
     stageAndGoal: '阶段和目标',
     forgottenWords: '常忘的词',
