@@ -55,7 +55,7 @@ describe('question sets', () => {
     const { device, account, exercise } = await findExercise();
     await loadQuestionSet(account, exercise);
     await changeStoredSet(account, { publishedAt: 1 });
-    await device.setOnline(false);
+    device.setOnline(false);
 
     expect(await loadQuestionSet(account, exercise)).toMatchObject({ publishedAt: 1 });
   });
@@ -85,7 +85,7 @@ describe('downloads', () => {
   it('reject with reason offline when the connection drops during the transfer', async () => {
     const { device, account, exercise } = await findExercise();
     jest.spyOn(account.audioFiles, 'download').mockImplementationOnce(async () => {
-      await device.setOnline(false);
+      device.setOnline(false);
       throw new Error('Connection reset');
     });
 

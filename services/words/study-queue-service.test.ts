@@ -10,7 +10,7 @@ async function openWithoutWordList(options?: LearnerOptions) {
   const device = new TestDevice();
   const account = await device.openAccount(await createLearner(options));
   await account.sync.syncAll();
-  await device.setOnline(false);
+  device.setOnline(false);
   await account.editRecords((editor) =>
     editor.put('studyPlans', STUDY_PLAN_ID, createStudyPlan('zhongkao', 5)),
   );

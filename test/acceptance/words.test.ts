@@ -33,7 +33,7 @@ async function starFirstWordAndOpenMyWords() {
 
 async function answerTwoWordsOffline() {
   const app = await launchAsLearner();
-  await app.device.setOnline(false);
+  app.device.setOnline(false);
   await app.pressButton('Start studying');
   await answerKnow(app, ['schoolbag', 'book']);
   await findCard(app, 'pencil');
@@ -133,7 +133,7 @@ it('acceptance 11: cards load and answers save in airplane mode', async () => {
 it('acceptance 11: offline answers reach the server on reconnecting', async () => {
   const app = await answerTwoWordsOffline();
 
-  await app.device.setOnline(true);
+  app.device.setOnline(true);
 
   const progress = adminFirestore.collection(`users/${app.user.uid}/wordProgress`);
   await waitFor(async () => expect((await progress.get()).size).toBe(2));

@@ -6,7 +6,7 @@ import { openBookTask } from '@/test/support/writing';
 it('acceptance 6: a typed draft is restored after the app is killed and reopened', async () => {
   const app = await launchAsLearner();
   const input = await openBookTask(app);
-  await app.device.setOnline(false);
+  app.device.setOnline(false);
   fireEvent.changeText(input, 'My favourite book is Matilda.');
   await app.findByText('Saved');
 

@@ -74,7 +74,7 @@ it("deletes a tutor's profile", async () => {
 
 it('deletes nothing while offline', async () => {
   const app = await launchAsLearner();
-  await app.device.setOnline(false);
+  app.device.setOnline(false);
 
   await confirmDeletion(app);
 

@@ -55,7 +55,7 @@ it("refuses a non-member a premium book's list", async () => {
 it('reports being offline instead of an empty catalog that was never downloaded', async () => {
   const { device, account } = await openPhoneWithContent(createFiles({ wren: '鹪鹩' }));
 
-  await device.setOnline(false);
+  device.setOnline(false);
 
   await expect(loadCatalog(account, 'scenarios')).rejects.toMatchObject({ reason: 'offline' });
 });

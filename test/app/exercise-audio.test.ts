@@ -20,7 +20,7 @@ async function downloadSchoolGate() {
 
 it('plays a download offline after a restart', async () => {
   const firstRun = await downloadSchoolGate();
-  await firstRun.device.setOnline(false);
+  firstRun.device.setOnline(false);
   firstRun.kill();
   const app = launchApp(firstRun.device);
 
@@ -51,13 +51,13 @@ it('recovers from a failed download on retry', async () => {
 it('downloads again on reconnecting after the connection dropped', async () => {
   const app = await launchAsLearner();
   jest.spyOn(app.device.dependencies.audioFiles, 'download').mockImplementationOnce(async () => {
-    await app.device.setOnline(false);
+    app.device.setOnline(false);
     throw new Error('Connection reset');
   });
   await openExercise(app, 'Listening', SCHOOL_GATE.title);
   await app.findByText("You're offline, and this audio isn't downloaded yet.");
 
-  await app.device.setOnline(true);
+  app.device.setOnline(true);
 
   expect(await app.findByRole('button', { name: 'Play', disabled: false })).toBeOnTheScreen();
 });

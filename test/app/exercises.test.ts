@@ -103,7 +103,7 @@ describe('membership', () => {
     await app.pressButton('Play');
 
     app.device.clock.advance(hoursToMilliseconds(2));
-    await app.device.setOnline(false);
+    app.device.setOnline(false);
 
     expect(await app.findByText('For members')).toBeOnTheScreen();
     await waitFor(() => expect(getTrackPlayer(app).state.getState().isPlaying).toBe(false));

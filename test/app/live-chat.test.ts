@@ -15,7 +15,7 @@ async function openChat() {
 
 async function restartInChat(app: RunningApp) {
   app.kill();
-  await app.device.setOnline(true);
+  app.device.setOnline(true);
   const restartedApp = launchApp(app.device);
   await joinAsLearner(restartedApp);
   await restartedApp.findByText('Waiting for Emma to join');
@@ -37,10 +37,10 @@ it('counts unread messages until the panel is opened', async () => {
 
 it('keeps a message that failed offline, and stores it once on resending', async () => {
   const { app, sessionId } = await openChat();
-  await app.device.setOnline(false);
+  app.device.setOnline(false);
   await sendChatMessage(app, 'Can you hear me?');
   await app.findByRole('button', { name: RESEND_LABEL });
-  await app.device.setOnline(true);
+  app.device.setOnline(true);
 
   await app.pressButton(RESEND_LABEL);
 
@@ -85,7 +85,7 @@ it('offers to resend only the undelivered message after a restart', async () => 
   const { app, sessionId } = await openChat();
   await sendChatMessage(app, 'Hello');
   await waitFor(async () => expect(await listMessageBodies(sessionId)).toEqual(['Hello']));
-  await app.device.setOnline(false);
+  app.device.setOnline(false);
   await sendChatMessage(app, 'Can you hear me?');
   const restartedApp = await restartInChat(app);
 

@@ -86,14 +86,14 @@ describe('connection', () => {
   it('says that it is offline, and joins when the network returns', async () => {
     const device = new TestDevice();
     device.dependencies.permissions.request.mockImplementationOnce(async () => {
-      await device.setOnline(false);
+      device.setOnline(false);
       return true;
     });
     const { app } = await openRoomAsLearner({ device });
     await app.findByText("You're offline");
     expect(app.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 
-    await app.device.setOnline(true);
+    app.device.setOnline(true);
 
     expect(await app.findByText('Waiting for Emma to join')).toBeOnTheScreen();
   });
@@ -110,11 +110,11 @@ describe('connection', () => {
 
   it('stays in the room offline, and rejoins a dropped call when back online', async () => {
     const { app } = await openConnectedRoom();
-    await app.device.setOnline(false);
+    app.device.setOnline(false);
     getVideoCall(app).listener.onConnectionChange('disconnected');
     await app.findByText("You're offline. The call will continue when you're back online.");
 
-    await app.device.setOnline(true);
+    app.device.setOnline(true);
 
     expect(await app.findByText('Waiting for Emma to reconnect')).toBeOnTheScreen();
   });
@@ -211,7 +211,7 @@ describe('hang-up', () => {
 
   it('stops the media and closes the screen when the server cannot be told', async () => {
     const { app } = await openConnectedRoom();
-    await app.device.setOnline(false);
+    app.device.setOnline(false);
 
     await app.pressButton('Hang up');
     await app.pressButton('End session');

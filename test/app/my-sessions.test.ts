@@ -39,7 +39,7 @@ describe('list', () => {
 
   it('shows "You\'re offline" with a retry instead of no sessions', async () => {
     const app = await launchAsLearner();
-    await app.device.setOnline(false);
+    app.device.setOnline(false);
 
     await openMySessions(app);
 
@@ -78,7 +78,7 @@ describe("Home's next session", () => {
     const app = await launchAsSessionLearner(await createBookedSession());
     await app.findByText(/ · Emma$/);
 
-    await app.device.setOnline(false);
+    app.device.setOnline(false);
 
     await waitFor(() => expect(app.queryByText(/ · Emma$/)).toBeNull());
   });

@@ -21,14 +21,14 @@ async function expectProgressCount(uid: string, expectedCount: number) {
 
 it('uploads ten offline answers after the app is killed and reopened offline', async () => {
   const app = await launchAsLearner({ plan: { dailyNew: 10 } });
-  await app.device.setOnline(false);
+  app.device.setOnline(false);
   await app.pressButton('Start studying');
   await answerKnow(app, FIRST_HEADWORDS);
   await app.findByRole('button', { name: 'Check in' });
   app.kill();
 
   await launchApp(app.device).findByLabelText('New words 0');
-  await app.device.setOnline(true);
+  app.device.setOnline(true);
 
   await expectProgressCount(app.user.uid, 10);
 });
@@ -43,7 +43,7 @@ describe('a new phone', () => {
   it('does not offer onboarding while it cannot reach the server', async () => {
     const device = new TestDevice();
     await device.signIn(await createLearner());
-    await device.setOnline(false);
+    device.setOnline(false);
 
     expect(await launchApp(device).findByText("You're offline")).toBeOnTheScreen();
   });
@@ -52,7 +52,7 @@ describe('a new phone', () => {
 describe('signing out with unsynced work', () => {
   async function answerOffline() {
     const app = await startRound();
-    await app.device.setOnline(false);
+    app.device.setOnline(false);
     await answerKnow(app, ['schoolbag']);
     await app.pressButton('Close');
     return app;
@@ -61,7 +61,7 @@ describe('signing out with unsynced work', () => {
   async function signInAfterSigningOut(app: RunningApp, user) {
     await signOut(app);
     app.kill();
-    await app.device.setOnline(true);
+    app.device.setOnline(true);
     return launchAs(user, app.device);
   }
 

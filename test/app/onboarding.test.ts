@@ -41,11 +41,11 @@ it('stays on the quota step after a double tap on Next', async () => {
 it('keeps the answers for a retry when saving fails offline', async () => {
   const app = await openQuotaStep();
   await app.pressTab('10');
-  await app.device.setOnline(false);
+  app.device.setOnline(false);
   await app.pressButton('Start learning');
   await app.findByText(/offline/);
 
-  await app.device.setOnline(true);
+  app.device.setOnline(true);
   await app.pressButton('Start learning');
 
   expect(await app.findByLabelText('New words 10')).toBeOnTheScreen();

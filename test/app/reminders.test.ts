@@ -180,7 +180,7 @@ describe('session reminder', () => {
   it('survives closing the app and reopening it offline', async () => {
     const { app, sessionId } = await launchWithSession('learner');
     app.kill();
-    await app.device.setOnline(false);
+    app.device.setOnline(false);
 
     await expectPending(await relaunchApp(app.device), [{ id: `session-${sessionId}` }]);
   });

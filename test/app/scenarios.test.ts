@@ -34,12 +34,12 @@ async function denyMicrophone() {
 
 it('marks a scenario done after every line is recorded offline, and syncs it later', async () => {
   const app = await openAirportScenario();
-  await app.device.setOnline(false);
+  app.device.setOnline(false);
   await finishDialogue(app);
   await app.pressButton('Back');
   await app.findByRole('button', { name: '机场问路, Basic, Done' });
 
-  await app.device.setOnline(true);
+  app.device.setOnline(true);
 
   const scenarioId = createItemId('scenarios', 'airport-basic');
   await expectUploaded(app, `users/${app.user.uid}/scenarioProgress/${scenarioId}`, { done: true });

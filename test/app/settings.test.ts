@@ -124,7 +124,7 @@ describe('display name', () => {
 
   it('keeps the typed text when saving fails offline', async () => {
     const app = await openSettings();
-    await app.device.setOnline(false);
+    app.device.setOnline(false);
     await typeName(app, 'Lan');
 
     await app.pressButton('Save');
@@ -136,18 +136,18 @@ describe('display name', () => {
 
 it('shows an offline change as waiting until it has synced', async () => {
   const app = await openSettings();
-  await app.device.setOnline(false);
+  app.device.setOnline(false);
   await chooseSetting(app, 'Pronunciation', 'British');
   await app.findByText(/^1 change waiting to sync/);
 
-  await app.device.setOnline(true);
+  app.device.setOnline(true);
 
   expect(await app.findByText(/^Synced/)).toBeOnTheScreen();
 });
 
 it('says why a waiting change could not be synced', async () => {
   const app = await openSettings();
-  await app.device.setOnline(false);
+  app.device.setOnline(false);
   await chooseSetting(app, 'Pronunciation', 'British');
 
   await app.pressButton(/waiting to sync/);

@@ -214,12 +214,12 @@ describe('the code', () => {
     const { app, code } = await openCodeScreen();
     const originalFetch = globalThis.fetch;
     jest.spyOn(globalThis, 'fetch').mockImplementationOnce(async (url, options) => {
-      await app.device.setOnline(false);
+      app.device.setOnline(false);
       return originalFetch(url, options);
     });
     await app.typeText('Code', code);
     await app.findByText("You're offline. Connect and try again.");
-    await app.device.setOnline(true);
+    app.device.setOnline(true);
 
     await app.pressButton('Sign in');
 

@@ -55,7 +55,7 @@ it('offers a new learner the first words', async () => {
 
 it('shows every figure offline, from the Home tile', async () => {
   const app = await launchOnKnownDate({ records: HISTORY });
-  await app.device.setOnline(false);
+  app.device.setOnline(false);
 
   await app.pressButton('Stats, 13 min this week');
 
@@ -102,7 +102,7 @@ it("charts the tutors' ratings, oldest first, only while online", async () => {
   await app.pressTab('Stats');
   await app.findByLabelText('Fluency, oldest first: 2, 4');
 
-  await app.device.setOnline(false);
+  app.device.setOnline(false);
 
   await waitFor(() => expect(app.queryByText('Ratings from your tutors')).toBeNull());
 });

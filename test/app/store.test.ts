@@ -89,13 +89,13 @@ describe('a purchase', () => {
   it('is granted on reconnecting when the network is lost during payment', async () => {
     const app = await openStore();
     app.billing.setPaymentSheet(async () => {
-      await app.device.setOnline(false);
+      app.device.setOnline(false);
       return 'success';
     });
     await app.pressButton('Pay ¥1,888');
     await app.findByText(/Don't pay again/);
 
-    await app.device.setOnline(true);
+    app.device.setOnline(true);
 
     expect(await app.findByRole('heading', { name: 'Paid' })).toBeOnTheScreen();
   });
@@ -117,7 +117,7 @@ describe('a purchase', () => {
   it('stays paid on screen when the network is lost afterwards', async () => {
     const app = await buyCredits('success', 'Paid');
 
-    await app.device.setOnline(false);
+    app.device.setOnline(false);
     await app.pressButton('Continue');
 
     expect(await app.findByRole('button', { name: /^职场英语/ })).toBeOnTheScreen();
@@ -233,11 +233,11 @@ describe('the Store', () => {
 
   it("shows You're offline until the connection returns", async () => {
     const app = await openStore();
-    await app.device.setOnline(false);
+    app.device.setOnline(false);
     await app.pressButton('Try again');
     expect(await app.findByText("You're offline")).toBeOnTheScreen();
 
-    await app.device.setOnline(true);
+    app.device.setOnline(true);
 
     expect(await app.findByRole('button', { name: 'Pay ¥1,888' })).toBeOnTheScreen();
   });

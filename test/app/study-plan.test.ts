@@ -66,7 +66,7 @@ it('saves a new stage on the profile', async () => {
 
 it('explains that a new goal needs the network', async () => {
   const app = await openPlan();
-  await app.device.setOnline(false);
+  app.device.setOnline(false);
 
   await app.pressButton(/Goal/);
   await app.pressRadio(/English at work/);

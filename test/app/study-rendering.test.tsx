@@ -20,7 +20,7 @@ it('does not re-render Home for an answer', async () => {
   const app = await launchAsLearner();
   await app.findByText(/Listening · /);
   // Offline, no server reply can re-render Home during the answers.
-  await app.device.setOnline(false);
+  app.device.setOnline(false);
   await app.pressButton('Start studying');
   await answerKnow(app, ['schoolbag']);
   await findCard(app, 'book');

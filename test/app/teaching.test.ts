@@ -118,7 +118,7 @@ describe('schedule', () => {
     await app.pressTab(tabName);
     await app.findByText(emptyTitle);
 
-    await app.device.setOnline(false);
+    app.device.setOnline(false);
 
     expect(await app.findByText("You're offline")).toBeOnTheScreen();
     expect(app.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
@@ -226,11 +226,11 @@ describe('feedback', () => {
   it('restores the draft after an offline send and a restart', async () => {
     const { app } = await openFeedbackForm();
     await rateAllSkills(app);
-    await app.device.setOnline(false);
+    app.device.setOnline(false);
     await app.pressButton('Send feedback');
     await app.findByText("You're offline. Connect and try again.");
     app.kill();
-    await app.device.setOnline(true);
+    app.device.setOnline(true);
 
     const restartedApp = launchApp(app.device);
     await restartedApp.pressButton('Write feedback');

@@ -145,13 +145,13 @@ describe('tutor list', () => {
   it('shows "You\'re offline" with a retry instead of an empty list, and recovers', async () => {
     const { user, device } = await createProjectWithTutors(['daily']);
     const app = await launchAs(user, device);
-    await device.setOnline(false);
+    device.setOnline(false);
 
     await app.pressTab('Tutors');
     await app.pressButton('Try again');
     expect(await app.findByRole('heading', { name: "You're offline" })).toBeOnTheScreen();
 
-    await device.setOnline(true);
+    device.setOnline(true);
     expect(await app.findByText('Tutor 0')).toBeOnTheScreen();
   });
 
@@ -264,11 +264,11 @@ describe('confirmation', () => {
     const tutor = await createFreeTutor();
     const app = await launchAsLearner({ wallet: { credits: 1 } });
     await openConfirmation(app, tutor);
-    await app.device.setOnline(false);
+    app.device.setOnline(false);
     await app.pressButton('Confirm booking');
     await app.findAllByText("You're offline. Connect and try again.");
 
-    await app.device.setOnline(true);
+    app.device.setOnline(true);
 
     expect(await confirmBooking(app)).toMatchObject({ slotId: tutor.slotId });
   });

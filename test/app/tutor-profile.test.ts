@@ -191,10 +191,10 @@ describe('availability', () => {
   it('keeps the edits through an offline save, and saves them after reconnecting', async () => {
     const app = await openAvailability();
     await app.pressCheckbox('09:00');
-    await app.device.setOnline(false);
+    app.device.setOnline(false);
     await app.pressButton('Save availability');
     await app.findByText("You're offline. Connect and try again.");
-    await app.device.setOnline(true);
+    app.device.setOnline(true);
     await saveAvailability(app);
 
     expect(await getTutor(app.user.uid)).toMatchObject({ weeklySlots: MONDAY_MORNING });

@@ -15,7 +15,7 @@ async function openUncachedList(tile: string) {
   await account.sync.syncAll();
   await waitFor(async () => expect(await getUserState(account)).not.toBeNull());
   stopWatching();
-  await device.setOnline(false);
+  device.setOnline(false);
 
   const app = await launchAs(user, device);
   await app.pressButton(new RegExp(`^${tile},`));
@@ -31,7 +31,7 @@ it.each([
   const app = await openUncachedList(tile);
   // Reconnecting in the background does not reload the list, so only the button can.
   app.device.setForeground(false);
-  await app.device.setOnline(true);
+  app.device.setOnline(true);
 
   await app.pressButton('Try again');
 
@@ -41,7 +41,7 @@ it.each([
 it('loads a list on reconnecting, without a retry', async () => {
   const app = await openUncachedList('Reading');
 
-  await app.device.setOnline(true);
+  app.device.setOnline(true);
 
   expect(await app.findByText(ROOF_GARDEN.title)).toBeOnTheScreen();
 });

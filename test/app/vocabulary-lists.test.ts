@@ -25,7 +25,7 @@ async function pasteList(text: string, records: LearnerOptions['records'] = {}) 
 
 it('stars a dictionary search result offline', async () => {
   const app = await openFromWordsTab(/My Words/);
-  await app.device.setOnline(false);
+  app.device.setOnline(false);
   await app.pressButton('Add words');
 
   await app.typeText('English or Chinese', 'umbrellas');

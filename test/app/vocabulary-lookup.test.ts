@@ -27,7 +27,7 @@ function expectStarredWithSentence(app: RunningApp) {
 
 it('opens and pronounces the entry of an inflected form offline', async () => {
   const app = await openPassage();
-  await app.device.setOnline(false);
+  app.device.setOnline(false);
 
   tapWord(app, 'flew');
   await app.pressButton('Pronounce fly');

@@ -55,7 +55,7 @@ it('keeps the book chosen last when an earlier choice finishes downloading after
 
 it('keeps the active book when the download of another fails', async () => {
   const { device, account, otherBook } = await openSyncedAccount();
-  await device.setOnline(false);
+  device.setOnline(false);
 
   await expect(activateWordBook(account, otherBook)).rejects.toMatchObject({ reason: 'offline' });
 

@@ -31,7 +31,7 @@ function listTextProps(app: RunningApp) {
 async function syncEarlierOfflineDraft() {
   const app = await launchAsLearner();
   const input = await openBookTask(app);
-  await app.device.setOnline(false);
+  app.device.setOnline(false);
   app.device.clock.advance(-hoursToMilliseconds(2));
   fireEvent.changeText(input, 'Written at nine.');
   await app.findByText('Saved');
@@ -39,7 +39,7 @@ async function syncEarlierOfflineDraft() {
   await saveDraft(otherAccount, BOOK_TASK_ID, { text: 'Written at ten.', baseText: '' });
   await otherAccount.sync.pushChanges();
 
-  await app.device.setOnline(true);
+  app.device.setOnline(true);
   await app.findByText('Updated from another device');
   return app;
 }

@@ -54,7 +54,7 @@ export class TestDevice {
     return account;
   }
 
-  async setOnline(isOnline: boolean): Promise<void> {
+  setOnline(isOnline: boolean): void {
     this.dependencies.deviceStatus.setState({ isOnline });
   }
 
