@@ -87,15 +87,15 @@ test('reading and mistakes', async ({ phone }) => {
 
   await phone.pressButton(t('exercises.mistakesWithCount', { total: 5 }));
   await phone.captureScreen('mistakes', 'list');
+  await openExercise(phone, CAKE_FOR_MUM.title);
+  await phone.captureScreen('listening', 'locked');
+  await phone.pressButton(t('common.back'));
   await openExercise(phone, ROOF_GARDEN.title);
   await phone.pressRadio('A. Before class.');
   await phone.pressRadio('C. Fourteen.');
   await phone.pressButton(t('exercises.submit', { answered: 2, total: 2 }));
   await phone.expectText(t('exercises.mistakesRemoved'));
   await phone.captureScreen('mistakes', 'retried');
-  await phone.pressButton(t('exercises.done'));
-  await openExercise(phone, CAKE_FOR_MUM.title);
-  await phone.captureScreen('listening', 'locked');
 });
 
 test('empty and offline states', async ({ phone }) => {

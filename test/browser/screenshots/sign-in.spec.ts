@@ -45,9 +45,14 @@ test('code', async ({ phone }) => {
 
 test('onboarding', async ({ phone }) => {
   const { t } = phone;
+  // The first sync would otherwise end before its picture is taken.
+  let releaseSync = () => {};
+  const syncRelease = new Promise<void>((resolve) => (releaseSync = resolve));
+  await phone.page.route(/:runQuery/, (route) => syncRelease.then(() => route.continue()));
   await phone.signIn(createEmailAddress());
   await phone.expectText(t('auth.preparingTitle'));
   await phone.captureScreen('first-sync', 'loading');
+  releaseSync();
 
   await phone.typeText(t('onboarding.name'), '小雨');
   await phone.pressRadio(t('common.stages.primary'));
