@@ -63,7 +63,7 @@ export const teaching = {
     periods: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening', night: 'Night' },
     clearDay: 'Clear',
     copyDay: 'Copy to other days',
-    copyTitle: "Copy {{weekday}}'s hours",
+    copyTitle: 'Copy from {{weekday}}',
     copyHint: 'The days you choose will have these hours instead of their own: {{hours}}',
     copy: 'Copy hours',
     weekdays: 'Weekdays',
