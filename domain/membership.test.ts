@@ -1,4 +1,10 @@
-import { chargeSession, grantPurchase, refundSession, revokePurchase } from './membership';
+import {
+  chargeSession,
+  extendMembership,
+  grantPurchase,
+  refundSession,
+  revokePurchase,
+} from './membership';
 import { EMPTY_WALLET, type Wallet } from './wallet';
 
 const parseDate = (date: string) => Date.parse(`2027-${date}T00:00Z`);
@@ -13,7 +19,7 @@ function createMemberWallet(usedSessionCount = 0, credits = 0): Wallet {
   return { credits, memberUntil: endAt, periods: [period] };
 }
 
-describe('grantPurchase', () => {
+describe('extendMembership', () => {
   it.each([
     [null, 'member_month', '2027-03-10T08:00Z', '2027-04-10T08:00Z'],
     ['2027-03-20T00:00Z', 'member_month', '2027-03-10T08:00Z', '2027-04-20T00:00Z'],
@@ -21,13 +27,13 @@ describe('grantPurchase', () => {
     [null, 'member_month', '2027-01-31T23:30Z', '2027-02-28T23:30Z'],
     [null, 'member_year', '2028-02-29T00:00Z', '2029-02-28T00:00Z'],
   ] as const)('extends %s by %s at %s to %s', (memberUntil, product, now, expected) => {
-    const wallet = { ...EMPTY_WALLET, memberUntil: memberUntil && Date.parse(memberUntil) };
+    const current = memberUntil === null ? null : Date.parse(memberUntil);
 
-    const granted = grantPurchase(wallet, { orderId: 'order', product }, Date.parse(now));
-
-    expect(granted.memberUntil).toBe(Date.parse(expected));
+    expect(extendMembership(current, product, Date.parse(now))).toBe(Date.parse(expected));
   });
+});
 
+describe('grantPurchase', () => {
   it('adds 5 credits and no membership for credits_5', () => {
     expect(grantPurchase(EMPTY_WALLET, CREDITS, parseDate('03-01'))).toEqual({
       credits: 5,

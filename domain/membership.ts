@@ -20,6 +20,10 @@ function addUtcMonths(instant: number, monthCount: number): number {
   return addMonths(instant, monthCount, { in: tz('UTC') }).getTime();
 }
 
+function getExtensionStart(memberUntil: number | null, now: number): number {
+  return Math.max(now, memberUntil ?? now);
+}
+
 function listOrderPeriods(wallet: Wallet, orderId: string): MembershipPeriod[] {
   return wallet.periods.filter((period) => period.orderId === orderId);
 }
@@ -32,10 +36,19 @@ function addUsedSessions(wallet: Wallet, target: MembershipPeriod, count: number
   };
 }
 
+/** Returns `memberUntil` after the membership `product` is bought at `now`. */
+export function extendMembership(
+  memberUntil: number | null,
+  product: Product,
+  now: number,
+): number {
+  return addUtcMonths(getExtensionStart(memberUntil, now), PRODUCTS[product].monthCount);
+}
+
 export function grantPurchase(wallet: Wallet, { orderId, product }: Purchase, now: number): Wallet {
   const { monthCount, creditCount } = PRODUCTS[product];
   // Every boundary counts from one start, so that a short month does not shorten the later ones.
-  const startAt = Math.max(now, wallet.memberUntil ?? now);
+  const startAt = getExtensionStart(wallet.memberUntil, now);
   const newPeriods = Array.from({ length: monthCount }, (_, index) => ({
     orderId,
     startAt: addUtcMonths(startAt, index),
@@ -44,7 +57,8 @@ export function grantPurchase(wallet: Wallet, { orderId, product }: Purchase, no
   }));
   return {
     credits: wallet.credits + creditCount,
-    memberUntil: newPeriods.at(-1)?.endAt ?? wallet.memberUntil,
+    memberUntil:
+      monthCount > 0 ? extendMembership(wallet.memberUntil, product, now) : wallet.memberUntil,
     periods: [...wallet.periods, ...newPeriods],
   };
 }
